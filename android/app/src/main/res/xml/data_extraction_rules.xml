@@ -1,0 +1,16 @@
+<?xml version="1.0" encoding="utf-8"?>
+<data-extraction-rules>
+    <cloud-backup>
+        <exclude domain="root" path="." />
+        <exclude domain="file" path="." />
+        <exclude domain="database" path="." />
+        <exclude domain="sharedpref" path="." />
+        <exclude domain="external" path="." />
+    </cloud-backup>
+    <device-transfer>
+        <!-- The bonus log database -->
+        <include domain="file" path="." />
+        <!-- AsyncStorage: settings and calculator inputs -->
+        <include domain="database" path="." />
+    </device-transfer>
+</data-extraction-rules>
