@@ -1,5 +1,9 @@
+import { createTextSchema } from './names';
+
 export const LOGGED_STAGE_COUNT_RANGE = { min: 0, max: 99 } as const;
 export const MAX_NOTE_LENGTH = 500;
+
+export const noteSchema = createTextSchema(MAX_NOTE_LENGTH);
 
 /** The rates that price a day, in integer minor units. */
 export type PayRates = {
