@@ -16,7 +16,7 @@ const LAUNCH_IMAGE_SIZE_DP = 192;
 
 function readArtwork(fileName) {
   const svg = readFileSync(`src/assets/artwork/${fileName}`, 'base64');
-  return `url(data:image/svg+xml;base64,${svg})`;
+  return `data:image/svg+xml;base64,${svg}`;
 }
 
 const mark = readArtwork('icon-mark.svg');
@@ -26,7 +26,7 @@ function listAndroidImages([density, scale]) {
   const mipmapDirectory = `${ANDROID_MAIN}/res/mipmap-${density}`;
   const legacyIcon = {
     size: LEGACY_ICON_SIZE_DP * scale,
-    layers: [mark, background],
+    layers: [background, mark],
   };
   const adaptiveLayer = { size: LAYER_SIZE_DP * scale, isCropped: false };
   return [
@@ -70,14 +70,14 @@ const images = [
   {
     path: `${ANDROID_MAIN}/ic_launcher-playstore.png`,
     size: 512,
-    layers: [mark, background],
+    layers: [background, mark],
   },
   {
     // Chromium writes no alpha channel for a fully opaque image, which is what
     // App Store Connect requires. Xcode derives the smaller sizes.
     path: `${IOS_CATALOG}/AppIcon.appiconset/AppIcon.png`,
     size: 1024,
-    layers: [mark, background],
+    layers: [background, mark],
   },
   ...IOS_SCALES.map(scale => ({
     path: `${IOS_CATALOG}/LaunchMark.imageset/LaunchMark@${scale}x.png`,
@@ -91,11 +91,20 @@ async function renderImage(
   { path, size, layers, isCropped = true, clipPath = 'none', filter = 'none' },
 ) {
   const layerSize = isCropped ? (size * LAYER_SIZE_DP) / VISIBLE_SIZE_DP : size;
+  const offset = (size - layerSize) / 2;
+  const layerElements = layers.map(
+    source =>
+      `<img src="${source}" width="${layerSize}" style="position: absolute; inset: ${offset}px">`,
+  );
   await page.setViewportSize({ width: size, height: size });
   await page.setContent(
-    `<div style="position: fixed; inset: 0; background-image: ${layers.join()};
-      background-size: ${layerSize}px; background-position: center;
-      clip-path: ${clipPath}; filter: ${filter}"></div>`,
+    `<div style="position: fixed; inset: 0; clip-path: ${clipPath}; filter: ${filter}">
+      ${layerElements.join('')}
+    </div>`,
+  );
+  // Rejects on malformed SVG, which would otherwise render as a blank layer.
+  await page.$$eval('img', elements =>
+    Promise.all(elements.map(element => element.decode())),
   );
   await page.screenshot({ path, omitBackground: true });
 }
