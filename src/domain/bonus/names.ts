@@ -4,14 +4,18 @@ import * as v from 'valibot';
 export const MAX_NAME_LENGTH = 60;
 
 /** SQLite's text functions stop at U+0000, so stored text cannot contain it. */
+export const storableTextSchema = v.pipe(
+  v.string(),
+  v.excludes('\0', 'Remove the hidden characters'),
+);
+
 export function createTextSchema(maxLength: number): v.GenericSchema<string> {
   return v.pipe(
-    v.string(),
+    storableTextSchema,
     v.check(
       text => Array.from(text).length <= maxLength,
       `Use ${maxLength} characters or fewer`,
     ),
-    v.excludes('\0', 'Remove the hidden characters'),
   );
 }
 

@@ -71,15 +71,19 @@ export function selectRates(
     : getCurrentRates(template);
 }
 
+export function haveEqualRates(left: PayRates, right: PayRates): boolean {
+  return (
+    left.dailyRateMinor === right.dailyRateMinor &&
+    left.stageAmountsMinor.join() === right.stageAmountsMinor.join()
+  );
+}
+
 /** Whether `template` no longer has the `rates` that priced a day. */
 export function haveRatesChanged(
   rates: PayRates,
   template: TemplateContent,
 ): boolean {
-  return (
-    rates.dailyRateMinor !== calculateDailyRate(template) ||
-    rates.stageAmountsMinor.join() !== template.stageAmountsMinor.join()
-  );
+  return !haveEqualRates(rates, getCurrentRates(template));
 }
 
 /** A day that was not worked still earns the bonus for its stages. */
