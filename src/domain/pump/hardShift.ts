@@ -1,11 +1,3 @@
-/** Range, step and default of the hard-shift threshold, in engine RPM. */
-export const HARD_SHIFT_THRESHOLD_RPM = {
-  min: 500,
-  max: 2500,
-  step: 50,
-  default: 1500,
-} as const;
-
 export type HardShiftCause = 'highRpm' | 'skippedGear';
 
 type Shift = {

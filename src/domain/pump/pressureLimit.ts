@@ -23,8 +23,7 @@ type GaugeReading = { pressurePsi: number; limitPsi: number };
  *
  *     psi = rod load lbf ÷ (π ÷ 4 × (plunger diameter in)²)
  *
- * Checked against the rod load example in Economides, A Practical Companion to
- * Reservoir Stimulation.
+ * Checked against the rod load example in Economides.
  */
 export function calculateRodLoadPressure({
   rodLoadLbf,
