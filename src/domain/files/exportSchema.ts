@@ -11,7 +11,11 @@ import { stagesSchema, templateFieldsSchema } from './templateFields';
 export const EXPORT_VERSION = 1;
 
 const idSchema = v.pipe(storableTextSchema, v.nonEmpty());
-const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
+const timestampSchema = v.pipe(
+  v.string(),
+  v.isoTimestamp(),
+  v.check(text => !Number.isNaN(Date.parse(text))),
+);
 
 const templateSchema = v.object({
   id: idSchema,
