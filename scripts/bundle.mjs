@@ -23,6 +23,7 @@ function buildBundle(platform) {
     '--dev=false',
     '--minify=false',
     '--entry-file=index.js',
+    `--assets-dest=${OUTPUT_DIRECTORY}/${platform}-assets`,
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
   ]);
