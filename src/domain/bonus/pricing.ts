@@ -1,7 +1,7 @@
 import type { DayEntry, DayLog, PayRates } from './dayLog';
 import type { Template, TemplateContent } from './template';
 
-type Salary = Pick<
+export type Salary = Pick<
   TemplateContent,
   'baseSalaryMinor' | 'salaryType' | 'workDaysPerYear'
 >;
