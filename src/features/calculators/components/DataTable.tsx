@@ -1,0 +1,145 @@
+import type { ReactElement } from 'react';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { ThemedText } from '../../../shared/components/ThemedText';
+import { TouchTarget } from '../../../shared/components/TouchTarget';
+import { RADIUS, SPACING } from '../../../shared/theme/metrics';
+import { createStyleHook } from '../../../shared/theme/theme';
+
+export type TableColumn = { title: string; unit: string };
+
+export type TableRow = {
+  cells: string[];
+  isHighlighted: boolean;
+  onPress?: () => void;
+};
+
+export type Table = { columns: TableColumn[]; rows: TableRow[] };
+
+type RowProps = TableRow & { label: string };
+
+/** `label` contains every cell, so equal labels mean equal cells. */
+function areRowsEqual(previous: RowProps, next: RowProps): boolean {
+  return (
+    previous.label === next.label &&
+    previous.isHighlighted === next.isHighlighted &&
+    previous.onPress === next.onPress
+  );
+}
+
+const Row = memo(function Row({
+  cells,
+  label,
+  isHighlighted,
+  onPress,
+}: RowProps) {
+  const styles = useStyles();
+  const style = [styles.row, isHighlighted && styles.highlighted];
+  const content = cells.map((cell, index) => (
+    <ThemedText
+      key={index}
+      variant="smallFigure"
+      color={isHighlighted ? 'accentText' : 'text'}
+      shrinksToFit
+      style={index === 0 ? styles.firstCell : styles.cell}
+    >
+      {cell}
+    </ThemedText>
+  ));
+  return onPress ? (
+    <TouchTarget
+      aria-label={isHighlighted ? `${label}, current` : label}
+      onPress={onPress}
+      style={style}
+    >
+      {content}
+    </TouchTarget>
+  ) : (
+    <View
+      accessible
+      role="group"
+      aria-label={label}
+      style={[style, styles.compactRow]}
+    >
+      {content}
+    </View>
+  );
+}, areRowsEqual);
+
+type HeadingProps = { columns: TableColumn[]; isOnHeader?: boolean };
+
+export function TableHeading({
+  columns,
+  isOnHeader = false,
+}: HeadingProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.heading}>
+      {columns.map(({ title, unit }, index) => (
+        <ThemedText
+          key={title}
+          variant="small"
+          color={isOnHeader ? 'headerSecondaryText' : 'secondaryText'}
+          maxFontSizeMultiplier={1.2}
+          style={index === 0 ? styles.firstCell : styles.cell}
+        >
+          {`${title}\n${unit}`}
+        </ThemedText>
+      ))}
+    </View>
+  );
+}
+
+type Props = Table & {
+  /** For a screen that pins the heading in its header. */
+  hidesHeading?: boolean;
+};
+
+export function DataTable({
+  columns,
+  rows,
+  hidesHeading = false,
+}: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.table}>
+      {!hidesHeading && <TableHeading columns={columns} />}
+      {rows.map((row, rowIndex) => (
+        <Row
+          key={rowIndex}
+          {...row}
+          label={columns
+            .map(({ title, unit }, index) =>
+              `${title} ${row.cells[index]} ${unit}`.trim(),
+            )
+            .join(', ')}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  // The highlight extends into the panel's padding.
+  table: { marginHorizontal: -SPACING.sm, marginBottom: -SPACING.xs - 2 },
+  heading: {
+    flexDirection: 'row',
+    paddingHorizontal: SPACING.sm,
+    paddingBottom: SPACING.xs + 2,
+  },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  compactRow: { minHeight: 38 },
+  highlighted: {
+    borderRadius: RADIUS.chip,
+    borderTopColor: colors.accentTint,
+    backgroundColor: colors.accentTint,
+  },
+  firstCell: { flex: 1 },
+  cell: { flex: 1, textAlign: 'right' },
+}));

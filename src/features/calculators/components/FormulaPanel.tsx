@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Icon } from '../../../shared/components/Icon';
+import { Panel } from '../../../shared/components/Panel';
+import { ThemedText } from '../../../shared/components/ThemedText';
+import { TouchTarget } from '../../../shared/components/TouchTarget';
+import { NO_VALUE } from '../../../shared/formatting/Figure';
+import { useNumberFormat } from '../../../shared/formatting/useNumberFormat';
+import { RADIUS, SPACING } from '../../../shared/theme/metrics';
+import { createStyleHook } from '../../../shared/theme/theme';
+import type { CalculatorViewModel } from '../viewmodels/CalculatorViewModel';
+
+type Props = Pick<CalculatorViewModel, 'getFormula'>;
+
+function FormulaContent({ getFormula }: Props): ReactElement {
+  const styles = useStyles();
+  const { formatTrimmed } = useNumberFormat();
+  const { steps, assumptions } = getFormula(value =>
+    typeof value === 'number' ? formatTrimmed(value) : NO_VALUE,
+  );
+  return (
+    <>
+      {steps.map(({ equation, substitution }, index) => (
+        <View key={index} style={styles.step}>
+          <ThemedText variant="caption" color="secondaryText">
+            {equation}
+          </ThemedText>
+          <ThemedText variant="strong">{substitution}</ThemedText>
+        </View>
+      ))}
+      <ThemedText variant="label">Assumptions</ThemedText>
+      {assumptions.map(assumption => (
+        <ThemedText key={assumption} variant="caption" color="secondaryText">
+          {assumption}
+        </ThemedText>
+      ))}
+    </>
+  );
+}
+
+export function FormulaPanel({ getFormula }: Props): ReactElement {
+  const styles = useStyles();
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <Panel>
+      <TouchTarget
+        aria-label="Formula"
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        style={styles.toggle}
+      >
+        <Icon name="book-open" size={15} color="accentText" />
+        <ThemedText
+          variant="sectionHeading"
+          color="accentText"
+          style={styles.title}
+        >
+          Formula
+        </ThemedText>
+        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />
+      </TouchTarget>
+      {isExpanded && <FormulaContent getFormula={getFormula} />}
+    </Panel>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  toggle: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs + 2,
+    marginVertical: -SPACING.md,
+  },
+  title: { flex: 1 },
+  step: {
+    gap: SPACING.xs,
+    padding: SPACING.md,
+    borderRadius: RADIUS.input,
+    backgroundColor: colors.inputSurface,
+  },
+}));
