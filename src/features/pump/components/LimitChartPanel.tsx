@@ -1,0 +1,169 @@
+import type { ReactElement } from 'react';
+import { Fragment, memo } from 'react';
+import { Circle, Path } from 'react-native-svg';
+import { shallowEqual } from 'react-redux';
+import type { LimitPoint } from '../../../domain/pump/chartSeries';
+import { listLimitSeries } from '../../../domain/pump/chartSeries';
+import type { PumpProfile } from '../../../domain/pump/pumpProfile';
+import { calculatePumpRate } from '../../../domain/pump/pumpRate';
+import { QUANTITIES } from '../../../domain/units/quantities';
+import { convertUnit } from '../../../domain/units/units';
+import { Chart, ChartLabel } from '../../../shared/components/Chart';
+import { Panel } from '../../../shared/components/Panel';
+import { ThemedText } from '../../../shared/components/ThemedText';
+import { useResultFormat } from '../../../shared/formatting/useResultFormat';
+import { useSelector } from '../../../shared/state/hooks';
+import { useTheme } from '../../../shared/theme/theme';
+import {
+  selectGaugeStatus,
+  selectGearNumber,
+  selectJobMaximum,
+  selectOperatingPoint,
+  selectPressureLimit,
+  selectTreatingPressure,
+} from '../viewmodels/pumpSelectors';
+import { usePressureFormat } from '../viewmodels/usePressureFormat';
+import {
+  createPlot,
+  OperatingPointMarker,
+  PLOT_HEIGHT,
+  PlotAxes,
+} from './plot';
+
+type Props = { profile: PumpProfile };
+
+type MarkerProps = Props & {
+  locate: (point: LimitPoint) => { x: number; y: number };
+};
+
+/** The only part of the chart that follows engine speed and pressure. */
+function LimitMarkers({ profile, locate }: MarkerProps): ReactElement | null {
+  const { colors } = useTheme();
+  const point = useSelector(
+    state => selectOperatingPoint(state, profile),
+    shallowEqual,
+  );
+  const limitPsi = useSelector(
+    state => selectPressureLimit(state, profile)?.limitPsi,
+  );
+  const pressurePsi = useSelector(selectTreatingPressure);
+  const isOverLimit = useSelector(
+    state => selectGaugeStatus(state, profile) === 'overLimit',
+  );
+  if (point === null || limitPsi === undefined) {
+    return null;
+  }
+  const rateBpm = calculatePumpRate(point);
+  const limit = locate({ rateBpm, limitPsi });
+  return (
+    <>
+      <Circle
+        cx={limit.x}
+        cy={limit.y}
+        r={5}
+        fill={colors.surface}
+        stroke={colors.accentText}
+        strokeWidth={2.5}
+      />
+      {pressurePsi !== null && (
+        <OperatingPointMarker
+          {...locate({ rateBpm, limitPsi: pressurePsi })}
+          fill={isOverLimit ? colors.dangerFill : colors.sand}
+        />
+      )}
+    </>
+  );
+}
+
+export const LimitChartPanel = memo(function LimitChartPanel({
+  profile,
+}: Props) {
+  const { colors } = useTheme();
+  const format = useResultFormat('pump');
+  const { unit, symbol, formatPressure } = usePressureFormat();
+  const selectedGear = useSelector(state => selectGearNumber(state, profile));
+  const jobMaxPressurePsi = useSelector(state => selectJobMaximum(state).value);
+  const { rate } = QUANTITIES;
+  const toDisplayRate = (rateBpm: number): number =>
+    convertUnit(rateBpm, 'bpm', format.getUnit(rate));
+  const toDisplayPressure = (pressurePsi: number): number =>
+    convertUnit(pressurePsi, 'psi', unit);
+  const series = listLimitSeries({ profile, jobMaxPressurePsi }).map(
+    ({ gearNumber, points }) => ({
+      gearNumber,
+      points,
+      topSpeed: points.reduce((fastest, point) =>
+        point.rateBpm > fastest.rateBpm ? point : fastest,
+      ),
+    }),
+  );
+  const summaries = series.map(
+    ({ gearNumber, topSpeed }) =>
+      `gear ${gearNumber} ${formatPressure(topSpeed.limitPsi)} ${symbol} at ${format.formatWithUnit(topSpeed.rateBpm, rate)}`,
+  );
+
+  return (
+    <Panel title="Pressure limit by rate" icon="trending-down">
+      <Chart
+        height={PLOT_HEIGHT}
+        summary={`Pressure limit against rate: ${summaries.join(', ')}.`}
+      >
+        {width => {
+          const plot = createPlot(width, {
+            minX: 0,
+            maxX: toDisplayRate(
+              Math.max(...series.map(({ topSpeed }) => topSpeed.rateBpm)),
+            ),
+            maxY: toDisplayPressure(profile.ironRatingPsi),
+          });
+          const locate: MarkerProps['locate'] = ({ rateBpm, limitPsi }) => ({
+            x: plot.getX(toDisplayRate(rateBpm)),
+            y: Math.max(plot.getY(toDisplayPressure(limitPsi)), plot.top - 8),
+          });
+          return (
+            <>
+              <PlotAxes
+                plot={plot}
+                xTitle={format.getSymbol(rate)}
+                yTitle={symbol}
+              />
+              {series.map(({ gearNumber, points, topSpeed }) => {
+                const isSelected = gearNumber === selectedGear;
+                const end = locate(topSpeed);
+                return (
+                  <Fragment key={gearNumber}>
+                    <Path
+                      d={`M${points
+                        .map(locate)
+                        .map(({ x, y }) => `${x} ${y}`)
+                        .join('L')}`}
+                      fill="none"
+                      stroke={
+                        isSelected ? colors.accentText : colors.secondaryText
+                      }
+                      strokeWidth={isSelected ? 3.5 : 1.5}
+                      strokeOpacity={isSelected ? 1 : 0.55}
+                    />
+                    <ChartLabel
+                      x={end.x + 5}
+                      y={end.y - 6}
+                      color={isSelected ? 'accentText' : 'secondaryText'}
+                      isBold={isSelected}
+                    >
+                      {String(gearNumber)}
+                    </ChartLabel>
+                  </Fragment>
+                );
+              })}
+              <LimitMarkers profile={profile} locate={locate} />
+            </>
+          );
+        }}
+      </Chart>
+      <ThemedText variant="caption" color="secondaryText">
+        Each line is one gear, from idle to top speed. The ring is the limit
+        now, and the dot is your treating pressure.
+      </ThemedText>
+    </Panel>
+  );
+});

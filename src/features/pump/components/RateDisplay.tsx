@@ -1,0 +1,111 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+import { isLockedUp } from '../../../domain/pump/operatingPoint';
+import type { PumpProfile } from '../../../domain/pump/pumpProfile';
+import { calculatePumpRate } from '../../../domain/pump/pumpRate';
+import { QUANTITIES } from '../../../domain/units/quantities';
+import { FigureContainer } from '../../../shared/components/FigureContainer';
+import type { Badge } from '../../../shared/components/StatusBadge';
+import { StatusBadge } from '../../../shared/components/StatusBadge';
+import { ThemedText } from '../../../shared/components/ThemedText';
+import { NO_VALUE } from '../../../shared/formatting/Figure';
+import { useResultFormat } from '../../../shared/formatting/useResultFormat';
+import { useHeaderLayout } from '../../../shared/layout/useHeaderLayout';
+import { useSelector } from '../../../shared/state/hooks';
+import { SPACING } from '../../../shared/theme/metrics';
+import {
+  selectGearNumber,
+  selectOperatingPoint,
+} from '../viewmodels/pumpSelectors';
+
+type Props = { profile: PumpProfile };
+
+const LOCKED_BADGE: Badge = { label: 'LOCKED', tone: 'success', icon: 'lock' };
+const CONVERTER_BADGE: Badge = {
+  label: 'CONVERTER',
+  tone: 'warning',
+  icon: 'unlock',
+};
+const DECIMAL_COUNTS: Record<string, number> = { bpm: 2, m3PerMin: 2 };
+/** Longer rates start at a smaller size, before they shrink to fit. */
+const MAX_FULL_SIZE_LENGTH = 4;
+
+export function RateDisplay({ profile }: Props): ReactElement {
+  const format = useResultFormat('pump');
+  const { isCompact } = useHeaderLayout();
+  const gearNumber = useSelector(state => selectGearNumber(state, profile));
+  const point = useSelector(
+    state => selectOperatingPoint(state, profile),
+    shallowEqual,
+  );
+  const isSlipping = point !== null && !isLockedUp(point);
+  const figure = format.createFigure(
+    isSlipping ? 'Pump rate, at most' : 'Pump rate',
+    point && calculatePumpRate(point),
+    QUANTITIES.rate,
+    DECIMAL_COUNTS[format.getUnit(QUANTITIES.rate)] ?? 0,
+  );
+  const text = figure.text ?? NO_VALUE;
+  const isLong = text.length > MAX_FULL_SIZE_LENGTH;
+
+  return (
+    <View style={[styles.row, isCompact ? styles.compactRow : styles.fullRow]}>
+      <FigureContainer figure={figure} style={styles.rate}>
+        <ThemedText
+          variant={isCompact ? 'mainFigure' : 'pumpRate'}
+          color="headerText"
+          shrinksToFit
+          maxFontSizeMultiplier={1}
+          style={[styles.digits, !isCompact && isLong && styles.longDigits]}
+        >
+          {text}
+        </ThemedText>
+        <View>
+          <ThemedText
+            variant="small"
+            color="solidWarning"
+            maxFontSizeMultiplier={1.2}
+          >
+            {isSlipping ? 'at most' : ' '}
+          </ThemedText>
+          <ThemedText
+            variant="strong"
+            color="headerUnit"
+            maxFontSizeMultiplier={1.2}
+          >
+            {figure.unit}
+          </ThemedText>
+        </View>
+      </FigureContainer>
+      <View style={styles.gear}>
+        <ThemedText
+          variant="title"
+          color="headerText"
+          maxFontSizeMultiplier={1.2}
+        >
+          {`Gear ${gearNumber}`}
+        </ThemedText>
+        {point && (
+          <StatusBadge {...(isSlipping ? CONVERTER_BADGE : LOCKED_BADGE)} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  fullRow: { minHeight: 96 },
+  compactRow: { minHeight: 64 },
+  rate: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: SPACING.xs,
+  },
+  digits: { flexShrink: 1 },
+  longDigits: { fontSize: 60 },
+  gear: { alignItems: 'flex-end', gap: SPACING.xs },
+});
