@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { name as appName } from '../app.json';
+import { name as appName, version as displayedVersion } from '../app.json';
 import { version } from '../package.json';
 
 const PROJECT_ROOT = path.join(__dirname, '..');
@@ -12,6 +12,10 @@ function readText(relativePath: string): string {
 function listCaptures(text: string, pattern: RegExp): (string | undefined)[] {
   return [...text.matchAll(pattern)].map(match => match[1]);
 }
+
+it('shows the version of package.json in Settings', () => {
+  expect(displayedVersion).toBe(version);
+});
 
 describe('Android', () => {
   const buildScript = readText('android/app/build.gradle');
