@@ -1,6 +1,7 @@
 // Renders the launcher icons and launch images from src/assets/artwork.
 import { readFileSync } from 'node:fs';
 import { chromium } from '@playwright/test';
+import { findChromium } from './findChromium.js';
 
 const ANDROID_MAIN = 'android/app/src/main';
 const IOS_CATALOG = 'ios/FracTally/Images.xcassets';
@@ -110,7 +111,7 @@ async function renderImage(
 }
 
 const browser = await chromium.launch({
-  executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium',
+  executablePath: findChromium(),
 });
 const page = await browser.newPage();
 for (const image of images) {
