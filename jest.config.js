@@ -7,14 +7,29 @@ const TRANSFORMED_PACKAGES = [
   'immer',
 ];
 
+function defineProject(platform, testMatch) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+    testMatch,
+    globals: { EXPECTED_PLATFORM: platform },
+    modulePathIgnorePatterns: ['<rootDir>/build/'],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    transformIgnorePatterns: [
+      `node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+    ],
+  };
+}
+
 module.exports = {
-  preset: '@react-native/jest-preset',
-  roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev'],
-  testMatch: ['**/*.test.{ts,tsx}'],
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
-  transformIgnorePatterns: [
-    `node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+  projects: [
+    defineProject('ios', ['<rootDir>/{src,test,dev}/**/*.test.{ts,tsx}']),
+    defineProject('android', [
+      '<rootDir>/test/acceptance/*.test.tsx',
+      '<rootDir>/test/phoneEntry.test.tsx',
+    ]),
   ],
   // The first test of a file pays for a cold transform cache.
   testTimeout: 120_000,

@@ -1,13 +1,14 @@
-import initSqlJs, { type Database } from 'sql.js';
+import type { Database } from 'sql.js';
 import { createSqlJsDatabase } from '../dev/sqlJsDatabase';
 import type { Records } from '../src/domain/files/records';
 import { openSqliteRepository } from '../src/storage/openSqliteRepository';
 import type { Repository } from '../src/storage/Repository';
 import type { SqlDatabase } from '../src/storage/SqlDatabase';
 import { buildChanges } from './builders';
+import { loadSqlJs } from './loadSqlJs';
 
 export async function openSqlJs(bytes?: Uint8Array): Promise<Database> {
-  const sqlJs = await initSqlJs();
+  const sqlJs = await loadSqlJs();
   return new sqlJs.Database(bytes);
 }
 

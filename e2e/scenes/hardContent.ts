@@ -11,7 +11,7 @@ import { NOW } from '../fixtures';
 export const LONG_NAME =
   'Vaca Muerta North zipper pad, night shift, winter rates 2026';
 
-export const LARGE_TEMPLATE = buildTemplate({
+const LARGE_TEMPLATE = buildTemplate({
   id: 'ars',
   name: LONG_NAME,
   currency: 'ARS',

@@ -8,7 +8,7 @@ import type { PumpProfile } from '../domain/pump/pumpProfile';
 
 export type TemplateUsage = { template: Template; dayLogCount: number };
 
-export type SaveDayLogResult =
+type SaveDayLogResult =
   { status: 'saved' } | { status: 'dateClash'; existingDayLog: DayLog };
 
 /**

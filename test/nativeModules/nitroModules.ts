@@ -1,6 +1,7 @@
 // A replacement for react-native-nitro-modules whose SQLite object runs on
 // sql.js. The JavaScript of react-native-nitro-sqlite, with its queue, is real.
-import initSqlJs, { type Database, type SqlValue } from 'sql.js';
+import type { Database, SqlValue } from 'sql.js';
+import { loadSqlJs } from '../loadSqlJs';
 
 type Command = { query: string; params?: SqlValue[] };
 
@@ -8,7 +9,7 @@ let storedDatabase: Promise<Database> | undefined;
 let isOpen = false;
 
 function getDatabase(): Promise<Database> {
-  storedDatabase ??= initSqlJs().then(sqlJs => new sqlJs.Database());
+  storedDatabase ??= loadSqlJs().then(sqlJs => new sqlJs.Database());
   return storedDatabase;
 }
 

@@ -1,7 +1,7 @@
 import { createTextSchema } from './names';
 
 export const LOGGED_STAGE_COUNT_RANGE = { min: 0, max: 99 } as const;
-export const MAX_NOTE_LENGTH = 500;
+const MAX_NOTE_LENGTH = 500;
 
 export const noteSchema = createTextSchema(MAX_NOTE_LENGTH);
 

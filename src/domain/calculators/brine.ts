@@ -12,7 +12,7 @@ import { isAbove, isBelow } from './tolerance';
  * A density up to this much over the solubility cap counts as saturated, so
  * that the trade's 10.0 ppg NaCl and 9.7 ppg KCl are accepted.
  */
-export const SATURATION_ALLOWANCE_PPG = 0.03;
+const SATURATION_ALLOWANCE_PPG = 0.03;
 
 export type Brine = {
   salt: Salt;

@@ -6,7 +6,7 @@ import { isClose } from './tolerance';
 export type Slurry = ProppantLoading & { fluidSg: number };
 
 /** The change in surface pressure from clean fluid. `magnitudePsi` is never negative. */
-export type SurfacePressureChange = {
+type SurfacePressureChange = {
   direction: 'drop' | 'rise' | 'none';
   magnitudePsi: number;
 };

@@ -15,6 +15,7 @@ export type EntryProblem = {
 };
 
 const LIMIT_SIGNIFICANT_DIGIT_COUNT = 5;
+const DIGITS_AND_MARKS = /^\s*\d[\d\s.,]*$/;
 
 /** Rounds a converted limit toward the valid side, so that typing it passes. */
 function formatLimit(
@@ -51,11 +52,25 @@ function describeDecimalLimit({ maxDecimalCount }: FieldLimits): EntryProblem {
   return { message, isIncomplete: true };
 }
 
+function describeMalformedText(
+  limits: FieldLimits,
+  text: string,
+  numberFormat: NumberFormat,
+): string {
+  if (limits.maxDecimalCount === 0) {
+    return 'Enter a whole number.';
+  }
+  return DIGITS_AND_MARKS.test(text)
+    ? `Check the separators, as in ${numberFormat.formatFixed(1500.5, 1)}.`
+    : 'Enter a number in digits.';
+}
+
 function describeUnparsedText(
   limits: FieldLimits,
   entry: NumericEntry,
-  { decimalMark }: NumberFormat,
+  numberFormat: NumberFormat,
 ): EntryProblem {
+  const { decimalMark } = numberFormat;
   const text = entry.text ?? '';
   const parsed = parseFieldText(limits, text, entry.typedUnit, decimalMark);
   switch (parsed.status) {
@@ -71,10 +86,7 @@ function describeUnparsedText(
       return { message: 'That number is too long.', isIncomplete: false };
     default:
       return {
-        message:
-          limits.maxDecimalCount === 0
-            ? 'Enter a whole number.'
-            : `Enter a number, like 12${decimalMark}5.`,
+        message: describeMalformedText(limits, text, numberFormat),
         isIncomplete: true,
       };
   }

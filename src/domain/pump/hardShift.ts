@@ -1,4 +1,4 @@
-export type HardShiftCause = 'highRpm' | 'skippedGear';
+type HardShiftCause = 'highRpm' | 'skippedGear';
 
 type Shift = {
   fromGearNumber: number;

@@ -7,7 +7,7 @@ import { calculatePumpRate } from './pumpRate';
 const PSI_BPM_PER_HHP = 40.8;
 
 /** The gauge warns from this fraction of the limit. */
-export const NEAR_LIMIT_FRACTION = 0.9;
+const NEAR_LIMIT_FRACTION = 0.9;
 
 export type PressureLimitCause =
   'jobMaximum' | 'ironRating' | 'rodLoad' | 'gear' | 'power';

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-export const PUMP_MAKERS = ['caterpillar', 'allison', 'custom'] as const;
+const PUMP_MAKERS = ['caterpillar', 'allison', 'custom'] as const;
 
 export type PumpMaker = (typeof PUMP_MAKERS)[number];
 

@@ -55,7 +55,7 @@ const useStyles = createStyleHook(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.xs + 2,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.button,
   },

@@ -38,6 +38,7 @@ export function ChoiceChips<Value extends string | number>({
             <ThemedText
               variant="label"
               color={isSelected ? 'onFill' : 'accentText'}
+              style={styles.label}
             >
               {choice.label}
             </ThemedText>
@@ -53,9 +54,10 @@ const useStyles = createStyleHook(colors => ({
   chip: {
     flexGrow: 1,
     alignItems: 'center',
-    paddingHorizontal: SPACING.sm + 2,
+    paddingHorizontal: SPACING.sm,
     borderRadius: RADIUS.input,
     backgroundColor: colors.accentTint,
   },
+  label: { textAlign: 'center' },
   selected: { backgroundColor: colors.accentFill },
 }));

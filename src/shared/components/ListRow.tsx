@@ -14,7 +14,7 @@ type Props = {
   /** Truncates the subtitle. By default it wraps in full. */
   subtitleLineCount?: number;
   icon?: IconName;
-  /** A short figure before the chevron. */
+  /** A figure at the right of the title. */
   value?: string;
   onPress: () => void;
   isBusy?: boolean;
@@ -43,7 +43,16 @@ export function ListRow({
     >
       {icon && <IconTile icon={icon} />}
       <View style={styles.text}>
-        <ThemedText variant="strong">{title}</ThemedText>
+        <View style={styles.titleRow}>
+          <ThemedText variant="strong" style={styles.title}>
+            {title}
+          </ThemedText>
+          {value !== undefined && (
+            <ThemedText variant="smallFigure" shrinksToFit>
+              {value}
+            </ThemedText>
+          )}
+        </View>
         {subtitle !== undefined && (
           <ThemedText
             variant="caption"
@@ -54,11 +63,6 @@ export function ListRow({
           </ThemedText>
         )}
       </View>
-      {value !== undefined && (
-        <ThemedText variant="smallFigure" shrinksToFit style={styles.value}>
-          {value}
-        </ThemedText>
-      )}
       {isBusy ? (
         <ActivityIndicator aria-hidden color={colors.accentText} />
       ) : (
@@ -77,5 +81,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm + 2,
   },
   text: { flex: 1 },
-  value: { maxWidth: '60%' },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

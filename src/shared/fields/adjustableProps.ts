@@ -24,7 +24,9 @@ export function getAdjustableProps({
     // The native properties are integers; `aria-valuetext` is what is spoken.
     'aria-valuemin': Math.floor(scale.min),
     'aria-valuemax': Math.ceil(scale.max),
-    'aria-valuenow': Math.round(value),
+    'aria-valuenow': Math.round(
+      Math.min(Math.max(value, scale.min), scale.max),
+    ),
     'aria-valuetext': valueText,
     accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
     onAccessibilityAction: ({ nativeEvent }) =>

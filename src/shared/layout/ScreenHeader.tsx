@@ -96,8 +96,8 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET_SIZE + 2,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
+    gap: SPACING.xs + 2,
   },
-  stackTitle: { flex: 1, marginLeft: SPACING.xs },
+  stackTitle: { flex: 1, marginLeft: SPACING.xs, marginRight: -SPACING.xs },
   tabTitle: { flexGrow: 1, maxWidth: '70%', marginRight: 'auto' },
 });

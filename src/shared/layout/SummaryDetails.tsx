@@ -4,9 +4,13 @@ import { FigureContainer } from '../components/FigureContainer';
 import { FigureValue } from '../components/FigureValue';
 import { ThemedText } from '../components/ThemedText';
 import type { Figure } from '../formatting/Figure';
+import { formatFigure } from '../formatting/Figure';
 import { SPACING } from '../theme/metrics';
 
 type Props = { figures: Figure[]; isOnHeader?: boolean };
+
+/** Figures longer than this in total use a smaller size, to stay on one line. */
+const MAX_FULL_SIZE_LENGTH = 28;
 
 /** Labeled figures side by side. They wrap when they are too long to fit. */
 export function SummaryDetails({
@@ -14,6 +18,8 @@ export function SummaryDetails({
   isOnHeader = false,
 }: Props): ReactElement {
   const minWidth = `${Math.floor(84 / figures.length)}%` as const;
+  const isLong =
+    figures.map(formatFigure).join('').length > MAX_FULL_SIZE_LENGTH;
   return (
     <View style={styles.row}>
       {figures.map((figure, index) => (
@@ -31,7 +37,7 @@ export function SummaryDetails({
           </ThemedText>
           <FigureValue
             figure={figure}
-            variant="figure"
+            variant={isLong ? 'smallFigure' : 'figure'}
             isOnHeader={isOnHeader}
           />
         </FigureContainer>

@@ -7,7 +7,7 @@ import { separateCurrencies } from './currencySeparation';
 import { compareDayLogs, type DayLogComparison } from './dayLogMatching';
 import { compareById, type Comparison, type Conflict } from './recordMatching';
 
-export type RestoreSource = 'phone' | 'file';
+type RestoreSource = 'phone' | 'file';
 
 /** Which side wins a conflict. `otherRecords` is pump profiles and presets. */
 export type RestoreChoices = Record<

@@ -16,7 +16,7 @@ export type TableRow = {
 
 export type Table = { columns: TableColumn[]; rows: TableRow[] };
 
-type RowProps = TableRow & { label: string };
+type RowProps = TableRow & { label: string; isRuled: boolean };
 
 /** `label` contains every cell, so equal labels mean equal cells. */
 function areRowsEqual(previous: RowProps, next: RowProps): boolean {
@@ -30,11 +30,16 @@ function areRowsEqual(previous: RowProps, next: RowProps): boolean {
 const Row = memo(function Row({
   cells,
   label,
+  isRuled,
   isHighlighted,
   onPress,
 }: RowProps) {
   const styles = useStyles();
-  const style = [styles.row, isHighlighted && styles.highlighted];
+  const style = [
+    styles.row,
+    isRuled && styles.ruled,
+    isHighlighted && styles.highlighted,
+  ];
   const content = cells.map((cell, index) => (
     <ThemedText
       key={index}
@@ -108,6 +113,7 @@ export function DataTable({
         <Row
           key={rowIndex}
           {...row}
+          isRuled={rowIndex > 0 || !hidesHeading}
           label={columns
             .map(({ title, unit }, index) =>
               `${title} ${row.cells[index]} ${unit}`.trim(),
@@ -121,25 +127,24 @@ export function DataTable({
 
 const useStyles = createStyleHook(colors => ({
   // The highlight extends into the panel's padding.
-  table: { marginHorizontal: -SPACING.sm, marginBottom: -SPACING.xs - 2 },
+  table: { marginHorizontal: -SPACING.sm, marginVertical: -SPACING.xs - 2 },
   heading: {
     flexDirection: 'row',
     paddingHorizontal: SPACING.sm,
-    paddingBottom: SPACING.xs + 2,
+    paddingVertical: SPACING.xs + 2,
   },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: SPACING.sm,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
   },
+  ruled: { borderTopWidth: 1, borderTopColor: colors.border },
   compactRow: { minHeight: 38 },
   highlighted: {
     borderRadius: RADIUS.chip,
     borderTopColor: colors.accentTint,
     backgroundColor: colors.accentTint,
   },
-  firstCell: { flex: 1 },
+  firstCell: { flex: 0.8 },
   cell: { flex: 1, textAlign: 'right' },
 }));

@@ -22,7 +22,7 @@ import { describeNeededInputs } from './describeNeededInputs';
 type ScreenoutReadings = Readings<typeof SCREENOUT_FIELDS>;
 
 /** In a vertical well the shallowest and the deepest tag are equal. */
-export type Tag = { shallowestTagFt: number; deepestTagFt: number };
+type Tag = { shallowestTagFt: number; deepestTagFt: number };
 
 export type ScreenoutResults = {
   readings: ScreenoutReadings;

@@ -19,7 +19,7 @@ export function AcidBrineScreen(): ReactElement {
   const { fields, composition, saltedBrineFigures, dropOutNotice } = viewModel;
   return (
     <CalculatorLayout calculator={ACID_BRINE_CALCULATOR} viewModel={viewModel}>
-      <Panel title="Acid (HCl)" icon="zap">
+      <Panel title="Acid" icon="zap">
         <Columns>
           <NumberField {...fields.acidVolume} />
           <NumberField {...fields.acidSg} />

@@ -35,5 +35,5 @@ export function BrineTableScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   // Lines the titles up with the cells inside the panel.
-  heading: { paddingHorizontal: SPACING.sm - 1, marginBottom: -SPACING.sm },
+  heading: { paddingHorizontal: SPACING.sm - 1, marginVertical: -SPACING.sm },
 });

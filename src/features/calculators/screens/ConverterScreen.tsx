@@ -20,7 +20,7 @@ const CATEGORIES = [
   { value: 'density', label: 'Density' },
   { value: 'mass', label: 'Mass' },
   { value: 'solidConcentration', label: 'Concentration' },
-  { value: 'temperature', label: 'Temperature' },
+  { value: 'temperature', label: 'Temp', accessibilityLabel: 'Temperature' },
 ] as const;
 
 const CONCENTRATION_GROUPS = [

@@ -105,8 +105,12 @@ export function useAcidBrineViewModel(): AcidBrineViewModel {
       },
     },
     acidShortcuts: COMMON_HCL_STRENGTHS.map(({ weightPercent, sg }) => {
-      const label = `${format.numberFormat.formatTrimmed(weightPercent)}%`;
-      return { value: sg, label, accessibilityLabel: `${label} HCl` };
+      const percent = format.numberFormat.formatTrimmed(weightPercent);
+      return {
+        value: sg,
+        label: `${percent}%\nHCl`,
+        accessibilityLabel: `${percent}% HCl`,
+      };
     }),
     acidSg: readings.acidSg.value,
     setAcidSg(sg) {

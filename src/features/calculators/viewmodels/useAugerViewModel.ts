@@ -94,7 +94,7 @@ function createRampTable(
   });
   return {
     columns: [
-      { title: 'Concentration', unit: UNITS[unit].symbol },
+      { title: 'Target', unit: UNITS[unit].symbol },
       { title: 'Sand rate', unit: format.getSymbol(massRate) },
       { title: augerCount === 1 ? 'Speed' : 'Each auger', unit: 'RPM' },
     ],

@@ -75,6 +75,16 @@ function LimitMarkers({ profile, locate }: MarkerProps): ReactElement | null {
   );
 }
 
+type Position = { x: number; y: number };
+
+function createLinePath(positions: Position[]): string {
+  return `M${positions.map(({ x, y }) => `${x} ${y}`).join('L')}`;
+}
+
+function createAreaPath(positions: Position[], baseY: number): string {
+  return `${createLinePath(positions)}V${baseY}H${positions[0]?.x}Z`;
+}
+
 export const LimitChartPanel = memo(function LimitChartPanel({
   profile,
 }: Props) {
@@ -122,6 +132,14 @@ export const LimitChartPanel = memo(function LimitChartPanel({
           });
           return (
             <>
+              {series.map(({ gearNumber, points }) => (
+                <Path
+                  key={gearNumber}
+                  d={createAreaPath(points.map(locate), plot.base)}
+                  fill={colors.accentFill}
+                  fillOpacity={gearNumber === selectedGear ? 0.3 : 0.06}
+                />
+              ))}
               <PlotAxes
                 plot={plot}
                 xTitle={format.getSymbol(rate)}
@@ -133,10 +151,7 @@ export const LimitChartPanel = memo(function LimitChartPanel({
                 return (
                   <Fragment key={gearNumber}>
                     <Path
-                      d={`M${points
-                        .map(locate)
-                        .map(({ x, y }) => `${x} ${y}`)
-                        .join('L')}`}
+                      d={createLinePath(points.map(locate))}
                       fill="none"
                       stroke={
                         isSelected ? colors.accentText : colors.secondaryText
@@ -161,8 +176,8 @@ export const LimitChartPanel = memo(function LimitChartPanel({
         }}
       </Chart>
       <ThemedText variant="caption" color="secondaryText">
-        Each line is one gear, from idle to top speed. The ring is the limit
-        now, and the dot is your treating pressure.
+        Each block is what one gear can hold, from idle to top speed. The ring
+        is the limit now, and the dot is your treating pressure.
       </ThemedText>
     </Panel>
   );

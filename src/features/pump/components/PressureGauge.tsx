@@ -51,7 +51,7 @@ function getArcPath(centerX: number, fraction: number): string {
 
 function describeStatus({ pressurePsi, limitPsi, status }: Props): string {
   if (pressurePsi === null || limitPsi === null) {
-    return pressurePsi === null ? 'no pressure entered' : 'limit unknown';
+    return pressurePsi === null ? 'enter below' : 'limit unknown';
   }
   if (status === 'overLimit') {
     return 'OVER LIMIT';

@@ -37,7 +37,7 @@ function describeHardShift(
   { fromGearNumber, toGearNumber, engineRpm, causes }: HardShift,
   numberFormat: NumberFormat,
 ): string {
-  const skip = causes.includes('skippedGear') ? 'skipped from ' : '';
+  const skip = causes.includes('skippedGear') ? 'skipped ' : '';
   const speed = causes.includes('highRpm')
     ? ` at ${numberFormat.formatTrimmed(engineRpm)} RPM`
     : '';
@@ -58,6 +58,7 @@ export function PumpBanner({
   const shiftAlert = hardShift && describeHardShift(hardShift, numberFormat);
   const pressureAlert = isOverLimit ? 'Pressure is over the limit' : null;
   const alerts = [pressureAlert, shiftAlert].filter(Boolean);
+  const hasBothAlerts = alerts.length > 1;
   const shiftTone = hardShift ? TONES.hardShift : TONES.info;
   const { icon, fill, text } = isOverLimit ? TONES.overLimit : shiftTone;
   useAnnouncement(shiftAlert);
@@ -65,7 +66,7 @@ export function PumpBanner({
 
   return (
     <View style={[styles.banner, { backgroundColor: colors[fill] }]}>
-      <Icon name={icon} size={18} color={text} />
+      {!hasBothAlerts && <Icon name={icon} size={18} color={text} />}
       <View
         accessible
         role={alerts.length > 0 ? 'alert' : undefined}
@@ -77,9 +78,9 @@ export function PumpBanner({
         ).map(message => (
           <ThemedText
             key={message}
-            variant="label"
+            variant={hasBothAlerts ? 'small' : 'label'}
             color={text}
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={1.1}
           >
             {message}
           </ThemedText>
@@ -102,9 +103,10 @@ const styles = StyleSheet.create({
     height: TOUCH_TARGET_SIZE + SPACING.xs,
     flexDirection: 'row',
     alignItems: 'center',
+    gap: SPACING.sm,
     marginBottom: SPACING.md,
     paddingLeft: SPACING.sm + 2,
     borderRadius: RADIUS.input,
   },
-  message: { flex: 1, marginLeft: SPACING.sm },
+  message: { flex: 1, marginRight: -SPACING.md },
 });

@@ -50,8 +50,11 @@ export function RateDisplay({ profile }: Props): ReactElement {
   const isLong = text.length > MAX_FULL_SIZE_LENGTH;
 
   return (
-    <View style={[styles.row, isCompact ? styles.compactRow : styles.fullRow]}>
-      <FigureContainer figure={figure} style={styles.rate}>
+    <View>
+      <FigureContainer
+        figure={figure}
+        style={[styles.rate, isCompact ? styles.compactRate : styles.fullRate]}
+      >
         <ThemedText
           variant={isCompact ? 'mainFigure' : 'pumpRate'}
           color="headerText"
@@ -61,28 +64,26 @@ export function RateDisplay({ profile }: Props): ReactElement {
         >
           {text}
         </ThemedText>
-        <View>
-          <ThemedText
-            variant="small"
-            color="solidWarning"
-            maxFontSizeMultiplier={1.2}
-          >
-            {isSlipping ? 'at most' : ' '}
-          </ThemedText>
-          <ThemedText
-            variant="strong"
-            color="headerUnit"
-            maxFontSizeMultiplier={1.2}
-          >
-            {figure.unit}
-          </ThemedText>
-        </View>
+
+        <ThemedText
+          variant="button"
+          color="headerUnit"
+          maxFontSizeMultiplier={1}
+          style={isCompact ? styles.compactUnit : styles.fullUnit}
+        >
+          {figure.unit}
+          {isSlipping && (
+            <ThemedText variant="label" color="solidWarning">
+              {isCompact ? '\nat most' : ' at most'}
+            </ThemedText>
+          )}
+        </ThemedText>
       </FigureContainer>
       <View style={styles.gear}>
         <ThemedText
           variant="title"
           color="headerText"
-          maxFontSizeMultiplier={1.2}
+          maxFontSizeMultiplier={1}
         >
           {`Gear ${gearNumber}`}
         </ThemedText>
@@ -95,17 +96,25 @@ export function RateDisplay({ profile }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  fullRow: { minHeight: 96 },
-  compactRow: { minHeight: 64 },
   rate: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-start',
-    gap: SPACING.xs,
+    gap: SPACING.xs + 2,
   },
-  digits: { flexShrink: 1 },
+  fullRate: { height: 98 },
+  compactRate: { height: 68 },
+  // The maximum width keeps the digits clear of the gear and its badge.
+  digits: { maxWidth: '60%' },
   longDigits: { fontSize: 60 },
-  gear: { alignItems: 'flex-end', gap: SPACING.xs },
+  fullUnit: { alignSelf: 'flex-end', marginBottom: SPACING.md },
+  compactUnit: { lineHeight: 18 },
+  gear: {
+    position: 'absolute',
+    top: SPACING.sm + 2,
+    right: 0,
+    alignItems: 'flex-end',
+    gap: 2,
+    pointerEvents: 'none',
+  },
 });
