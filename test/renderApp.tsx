@@ -15,7 +15,7 @@ const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 Dimensions.set({ window: PHONE_WINDOW, screen: PHONE_WINDOW });
 
 // Timers run only when a test advances them, so toasts and animations are inert.
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['hrtime', 'performance'] }));
 
 afterEach(() => {
   cleanup();
