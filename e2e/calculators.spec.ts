@@ -27,7 +27,7 @@ test('a 90 BPM stage ramps to 3 ppa and screens out in a horizontal well', async
   await pressButtons(page, 'Back');
 
   await openCalculator(page, 'Auger');
-  await selectRadio(page, 'Enter a slurry rate');
+  await pressButtons(page, 'Use slurry rate');
   await pressButtons(
     page,
     'Increase Augers running',
@@ -75,7 +75,7 @@ test.describe('on a phone with a decimal comma', () => {
     await pressButtons(page, 'Back');
 
     await openCalculator(page, 'Auger');
-    await selectRadio(page, 'Enter a slurry rate');
+    await pressButtons(page, 'Use slurry rate');
     await pressButtons(
       page,
       'Increase Augers running',

@@ -1,10 +1,17 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
+import { DOUBLE_TAP_WINDOW_MS } from '../src/shared/components/DoubleTapGuard';
 import { flushEffects } from './renderApp';
 
 type Name = string | RegExp;
 
+export function waitForDoubleTapWindow() {
+  return act(() => jest.advanceTimersByTimeAsync(DOUBLE_TAP_WINDOW_MS));
+}
+
+/** Each press comes long enough after the last not to count as a double tap. */
 async function pressByRole(role: string, name: Name) {
+  await waitForDoubleTapWindow();
   fireEvent.press(screen.getByRole(role, { name }));
   await flushEffects();
 }
@@ -24,7 +31,7 @@ export function toggleSwitch(name: Name) {
 }
 
 export function openTab(name: string) {
-  return pressByRole('tab', name);
+  return pressByRole(Platform.OS === 'ios' ? 'button' : 'tab', name);
 }
 
 export function openCalculator(title: string) {

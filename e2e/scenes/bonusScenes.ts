@@ -88,6 +88,7 @@ export const BONUS_SCENES: Scene[] = [
     'Day old rates',
     'demo',
     raiseFirstStage,
+    'Keep old rates',
     'Back',
     /^Monday, October 12/,
   ),
@@ -127,6 +128,7 @@ export const BONUS_SCENES: Scene[] = [
     'More actions',
     /^Recalculate/,
   ),
+  defineScene('Recalculate offer', 'demo', raiseFirstStage),
   defineScene('Recalculate filled', 'demo', raiseFirstStage, 'Recalculate'),
   defineScene('Import preview', 'none', page =>
     pickFile(

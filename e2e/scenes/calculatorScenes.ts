@@ -19,7 +19,6 @@ const INPUTS = {
     'Slurry rate': '100',
     Concentration: '2',
     'Chemical 1 loading': '1',
-    'Chemical 1 name': 'Friction reducer',
   },
   Screenout: {
     'Casing ID': '4.778',
@@ -120,6 +119,30 @@ export const CALCULATOR_SCENES: Scene[] = [
     await pressButtons(page, 'Add volume');
     await fillFields(page, { 'Stage clean volume': '8000' });
   }),
+  defineScene('Chemical & Clean Rate', 'rename', page =>
+    pressButtons(page, /^Rename or remove/),
+  ),
+  defineScene('Chemical & Clean Rate', 'named', async page => {
+    await pressButtons(
+      page,
+      'Add chemical',
+      'Add chemical',
+      'Chemical 3 loading unit: gpt',
+    );
+    await fillFields(page, {
+      'Chemical 2 loading': '0.25',
+      'Chemical 3 loading': '0.5',
+    });
+    for (const [index, name] of [
+      'Friction reducer',
+      'Biocide',
+      'Breaker',
+    ].entries()) {
+      await pressButtons(page, `Rename or remove Chemical ${index + 1}`);
+      await selectRadio(page, name);
+      await pressButtons(page, 'Done');
+    }
+  }),
   defineScene('Chemical & Clean Rate', 'proppant picker', page =>
     pressButtons(page, /^Proppant type/),
   ),
@@ -145,7 +168,7 @@ export const CALCULATOR_SCENES: Scene[] = [
     });
   }),
   defineScene('Auger', 'three augers error', async page => {
-    await selectRadio(page, 'Enter a slurry rate');
+    await pressButtons(page, 'Use slurry rate');
     await pressButtons(
       page,
       'Increase Augers running',

@@ -4,6 +4,7 @@ import {
   getField,
   getFigure,
   openCalculator,
+  pressButtons,
   selectRadio,
 } from '../actions';
 import { renderApp } from '../renderApp';
@@ -65,4 +66,17 @@ it('applies the solubility cap to extra salt', () => {
   fillFields({ 'Extra salt': '20000' });
 
   expect(screen.getByText('Over the solubility limit')).toBeOnTheScreen();
+});
+
+it('shows the blend volume before the SGs are entered', () => {
+  fillFields({ 'Acid SG': '', 'Brine SG': '' });
+
+  expect(getFigure('Blend volume: 150.0 bbl')).toBeOnTheScreen();
+});
+
+it('repeats a drop-out warning on the hub', async () => {
+  fillFields({ 'Acid SG': '1.1411', 'Brine volume': '50', 'Brine SG': '1.19' });
+  await pressButtons('Back');
+
+  expect(screen.getByText('Salt drop-out')).toBeOnTheScreen();
 });

@@ -5,8 +5,8 @@ import {
   getFigure,
   openCalculator,
   pressButtons,
-  selectRadio,
 } from '../actions';
+import { getSliderDragger } from '../dragSlider';
 import { renderApp } from '../renderApp';
 
 const BLEND = {
@@ -47,7 +47,7 @@ describe('in imperial units', () => {
   });
 
   it('gives the speed of each of three augers from a slurry rate', async () => {
-    await selectRadio('Enter a slurry rate');
+    await pressButtons('Use slurry rate');
     await pressButtons('Increase Augers running', 'Increase Augers running');
     fillFields({ 'Target concentration': '3', 'Slurry rate': '90' });
 
@@ -55,7 +55,7 @@ describe('in imperial units', () => {
   });
 
   it('rejects a speed that leaves no clean rate', async () => {
-    await selectRadio('Enter a slurry rate');
+    await pressButtons('Use slurry rate');
     fillFields({ 'Slurry rate': '10', 'Actual speed': '999' });
 
     expect(screen.getByRole('alert')).toHaveTextContent(
@@ -72,15 +72,22 @@ describe('in imperial units', () => {
   });
 
   it('sets the value from the slider', () => {
-    fireEvent(
-      screen.getByTestId('Target concentration slider', {
-        includeHiddenElements: true,
-      }),
-      'valueChange',
-      4.0000001,
-    );
+    getSliderDragger('Target concentration')(0.03);
 
     expect(getField('Target concentration')).toHaveDisplayValue('0.3');
+  });
+
+  it('steps a value past the end of the slider', async () => {
+    fillFields({ 'Actual speed': '800' });
+    await pressButtons('Decrease Actual speed');
+
+    expect(getField('Actual speed')).toHaveDisplayValue('799');
+  });
+
+  it('shows the sand rate without an auger output', () => {
+    fillFields({ 'Auger output': '' });
+
+    expect(getFigure('Sand rate: 3,360 lb/min')).toBeOnTheScreen();
   });
 
   it('steps from a screen reader', () => {

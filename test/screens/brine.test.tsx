@@ -48,6 +48,28 @@ describe('in imperial units', () => {
     expect(getFigure('Starting brine: 468.7 bbl')).toBeOnTheScreen();
   });
 
+  it('says that a weight-up is per barrel of final brine', async () => {
+    await mixInPpg('CaCl2', {
+      Target: '10.5',
+      'Salt purity': '94',
+      'Starting density': '9.5',
+    });
+
+    expect(
+      getFigure('94% CaCl₂ to add per final barrel: 67.0 lb/bbl'),
+    ).toBeOnTheScreen();
+  });
+
+  it('needs no purity for a cutback', async () => {
+    await mixInPpg('CaCl2', {
+      Target: '10.0',
+      'Starting density': '11.6',
+      'Salt purity': '',
+    });
+
+    expect(getFigure('Water to add: 265.0 bbl')).toBeOnTheScreen();
+  });
+
   it('cuts back an existing brine', async () => {
     await mixInPpg('CaCl2', { Target: '10.0', 'Starting density': '11.6' });
 
@@ -133,7 +155,7 @@ describe('in imperial units', () => {
   });
 
   it('fills the target from a table row', async () => {
-    await pressButtons('Table', /^Strength 12 wt%/);
+    await pressButtons('Table', /^Salt 12 wt%/);
 
     expect(getField('Target')).toHaveDisplayValue('12');
   });
@@ -144,7 +166,7 @@ describe('in imperial units', () => {
 
     expect(
       screen.getByRole('button', { name: /current$/ }),
-    ).toHaveAccessibleName(/^Strength 7 wt%/);
+    ).toHaveAccessibleName(/^Salt 7 wt%/);
   });
 });
 

@@ -145,6 +145,21 @@ describe('Reset', () => {
     expect(getField('Casing ID')).toHaveDisplayValue('');
   });
 
+  it('withdraws Undo on the next edit', async () => {
+    await openFilledScreenout();
+    await pressButtons('Reset');
+    fillFields({ 'Casing ID': '4' });
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
+  it('withdraws Undo on leaving the screen', async () => {
+    await openFilledScreenout();
+    await pressButtons('Reset', 'Back');
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
   it('can be undone, even after a double tap', async () => {
     await openFilledScreenout();
     await pressButtons('Reset', 'Reset', 'Undo');
@@ -192,4 +207,22 @@ it('shows the formula with the numbers in it', async () => {
   await pressButtons('Formula');
 
   expect(screen.getByText('15,000 − 803.14 = 14,197 ft')).toBeOnTheScreen();
+});
+
+describe('the formula card in metric units with a decimal comma', () => {
+  beforeEach(async () => {
+    await renderApp({ services: { locale: 'es-AR' } });
+    await pressButtons('Default units: Imperial', /^Slurry/, 'Formula');
+    fillFields({ Concentration: '300', TVD: '3000' });
+  });
+
+  it('converts the inputs first', () => {
+    expect(screen.getByText(/3\.000 m = 9\.842,5 ft/)).toBeOnTheScreen();
+  });
+
+  it('writes its constants with the comma too', () => {
+    expect(
+      screen.getByText('0,052 × 9,7301 × 9.842,5 = 4.980 psi'),
+    ).toBeOnTheScreen();
+  });
 });

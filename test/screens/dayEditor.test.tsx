@@ -9,6 +9,7 @@ import {
   pressButtons,
   selectRadio,
   toggleSwitch,
+  waitForDoubleTapWindow,
 } from '../actions';
 import { buildDayLog, buildTemplate } from '../builders';
 import { createFakeServices } from '../fakeServices';
@@ -84,6 +85,17 @@ describe('a new day', () => {
       { date: '2026-10-06', stageCount: 3 },
       { date: '2026-10-12', stageCount: 2 },
     ]);
+  });
+
+  it('carries a day off into the next day when catching up', async () => {
+    const { repository } = await openBonus([]);
+    await pressButtons(/^Monday, October 5/);
+    await toggleSwitch('Worked day');
+    await pressButtons('Save and next day', 'Save day');
+
+    expect(await repository.getDayLog('2026-10-06')).toMatchObject({
+      dayPayMinor: 0,
+    });
   });
 
   it('does not start on an archived template', async () => {
@@ -204,12 +216,49 @@ describe('saving', () => {
     const { repository } = await openBonus();
     const saveDayLog = jest.spyOn(repository, 'saveDayLog');
     await pressButtons('Log today');
+    await waitForDoubleTapWindow();
     const button = screen.getByRole('button', { name: 'Save day' });
     fireEvent.press(button);
     fireEvent.press(button);
     await flushEffects();
 
     expect(saveDayLog).toHaveBeenCalledTimes(1);
+  });
+
+  it('does not let a double tap confirm Replace', async () => {
+    const { repository } = await openBonus();
+    await pressButtons('Log today', 'Increase Stages pumped');
+    await selectRadio('Yesterday');
+    await pressButtons('Save day');
+    fireEvent.press(screen.getByRole('button', { name: 'Replace' }));
+    await flushEffects();
+
+    expect(await repository.listDayLogs()).toMatchObject([{ stageCount: 5 }]);
+  });
+
+  it('does not let a double tap save the next day too', async () => {
+    const { repository } = await openBonus([]);
+    await pressButtons(/^Monday, October 5/, 'Save and next day');
+    fireEvent.press(screen.getByRole('button', { name: 'Save and next day' }));
+    await flushEffects();
+
+    expect(await repository.listDayLogs()).toMatchObject([
+      { date: '2026-10-05' },
+    ]);
+  });
+
+  it('keeps the id of a replaced log, which an export matches on', async () => {
+    const { repository } = await openBonus([buildDayLog({ id: 'exported' })]);
+    await pressButtons(
+      'Log today',
+      'Increase Stages pumped',
+      'Save day',
+      'Replace',
+    );
+
+    expect(await repository.listDayLogs()).toMatchObject([
+      { id: 'exported', stageCount: 6 },
+    ]);
   });
 
   it('keeps the inputs when the write fails', async () => {
@@ -271,4 +320,13 @@ it('deletes a day after asking', async () => {
   expect(screen.getByRole('button', { name: MONDAY })).toHaveAccessibleName(
     /not logged$/,
   );
+});
+
+it('closes after deleting a day whose template is archived', async () => {
+  await openBonus(undefined, [
+    buildTemplate({ archivedAt: '2026-10-13T00:00:00.000Z' }),
+  ]);
+  await pressButtons(MONDAY, 'Delete day', 'Delete');
+
+  expect(screen.getByRole('button', { name: 'Log today' })).toBeOnTheScreen();
 });

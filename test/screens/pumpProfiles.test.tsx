@@ -131,6 +131,22 @@ describe('a copy of the first profile', () => {
     expect(listGearLimits()).toEqual(limits);
   });
 
+  it('changes no limit for a typo that is corrected later', () => {
+    const limits = listGearLimits();
+    fillFields({ 'Max power': '225', Name: 'Pump 3' });
+    fillFields({ 'Max power': '2250' });
+
+    expect(listGearLimits()).toEqual(limits);
+  });
+
+  it('flags a ratio out of order while another field is blank', () => {
+    fillFields({ Stroke: '', 'Gear 2 ratio': '9' });
+
+    expect(
+      screen.getByText('Ratio must be lower than in gear 1.'),
+    ).toBeOnTheScreen();
+  });
+
   it('keeps a higher limit that the user types', () => {
     fillFields({
       'Plunger diameter': '5',
@@ -148,6 +164,7 @@ describe('a copy of the first profile', () => {
     ['Iron rating', '30001', 'Enter 1 to 30,000 psi.'],
     ['Stroke', '', 'Enter a value.'],
     ['Name', '', 'Enter a name.'],
+    ['Name', 'Allison 9823 · 4.5 in triplex', 'Another profile has this name.'],
   ])('cannot be saved with %s set to %j', async (label, text, message) => {
     fillFields({ [label]: text });
     await pressButtons('Save profile');

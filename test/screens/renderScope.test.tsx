@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   fillFields,
   getField,
@@ -8,6 +8,7 @@ import {
   pressButtons,
 } from '../actions';
 import { buildTemplate } from '../builders';
+import { getSliderDragger } from '../dragSlider';
 import { openPumpInThirdGear } from '../pumpActions';
 import { renderApp } from '../renderApp';
 import { listRerendered } from '../rerenders';
@@ -63,13 +64,10 @@ it('dragging the pump slider re-renders only what depends on engine speed', asyn
     screen.getByRole('radio', { name: 'Gear 3' }),
     screen.getByRole('button', { name: /^Pump profile/ }),
   ];
-  const slider = screen.getByTestId('Engine speed slider', {
-    includeHiddenElements: true,
-  });
+  const dragTo = getSliderDragger('Engine speed');
 
-  expect(
-    listLabels(
-      listRerendered(elements, () => fireEvent(slider, 'valueChange', 121)),
-    ),
-  ).toEqual(['Pump rate: 5.80 BPM', 'Engine speed']);
+  expect(listLabels(listRerendered(elements, () => dragTo(0.96)))).toEqual([
+    'Pump rate: 5.80 BPM',
+    'Engine speed',
+  ]);
 });

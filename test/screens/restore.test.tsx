@@ -144,3 +144,22 @@ it.each([
   expect(screen.getByText('This file cannot be restored')).toBeOnTheScreen();
   expect(screen.getByText(cause)).toBeOnTheScreen();
 });
+
+it('names the dates that it adds', async () => {
+  await chooseFile();
+
+  expect(screen.getByText(/^Adds Oct 13, 2026\./)).toBeOnTheScreen();
+});
+
+it('names the first stage in which a template differs', async () => {
+  await chooseFile(undefined, {
+    templates: [buildTemplate({ stageAmountsMinor: [10_000, 17_500, 20_000] })],
+  });
+
+  expect(
+    screen.getByText('Fleet 7 days · stage 2 pays $175'),
+  ).toBeOnTheScreen();
+  expect(
+    screen.getByText('Fleet 7 days · stage 2 pays $150'),
+  ).toBeOnTheScreen();
+});

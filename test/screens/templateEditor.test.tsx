@@ -210,3 +210,10 @@ describe('after raising stage 1 from 100 to 125', () => {
     expect(await listBonuses()).toEqual([10_000, 12_500, 12_500]);
   });
 });
+
+it('does not offer Recalculate for a new row that repeats the last amount', async () => {
+  await openEditor({ dayLogs: [buildDayLog()] });
+  await pressButtons('Increase Stages in schedule', 'Save template');
+
+  expect(screen.getByRole('heading', { name: 'Templates' })).toBeOnTheScreen();
+});

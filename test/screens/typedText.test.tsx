@@ -50,7 +50,7 @@ const SCREENS: Record<string, () => Promise<unknown>> = {
   },
   async Auger() {
     await pressButtons(/^Auger/, 'Formula');
-    await selectRadio('Enter a slurry rate');
+    await pressButtons('Use slurry rate');
   },
   Slurry: () => pressButtons(/^Slurry/, 'Forecast surface pressure', 'Formula'),
   Converter: () => openCalculator('Unit Converter'),

@@ -12,7 +12,7 @@ const MESSAGES: Record<DatabaseOpenFailure, string> = {
   storageFull:
     'The phone is out of storage. Free some space, then retry. Nothing has been erased.',
   unreadable:
-    'The file with your days and schedules could not be read. Nothing has been erased. Restart the phone, then retry.',
+    'The file with your days and schedules could not be read. Nothing has been erased. Restart the phone, then retry. If that fails and you have an export, reinstall FracTally and restore it; days logged since that export would be lost.',
 };
 
 type Props = { children: ReactNode };

@@ -29,6 +29,7 @@ import { PumpProfilesScreen } from '../../features/pump/screens/PumpProfilesScre
 import { RestoreScreen } from '../../features/settings/screens/RestoreScreen';
 import { useReducedMotion } from '../../shared/hooks/useReducedMotion';
 import type { StackRoutes } from '../../shared/navigation/routes';
+import { useWithdrawUndo } from '../../shared/overlays/ToastHost';
 import { useTheme } from '../../shared/theme/theme';
 import { TabNavigator } from './TabNavigator';
 import { useOpenedFiles } from './useOpenedFiles';
@@ -42,6 +43,7 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 export function RootNavigator(): ReactElement {
   const { colorScheme, colors } = useTheme();
   const isMotionReduced = useReducedMotion();
+  const withdrawUndo = useWithdrawUndo();
   const navigationRef = useNavigationContainerRef<StackRoutes>();
   const [isReady, setIsReady] = useState(false);
   useOpenedFiles(isReady ? navigationRef : null);
@@ -59,6 +61,7 @@ export function RootNavigator(): ReactElement {
       ref={navigationRef}
       theme={navigationTheme}
       onReady={() => setIsReady(true)}
+      onStateChange={withdrawUndo}
     >
       <Stack.Navigator
         screenOptions={{

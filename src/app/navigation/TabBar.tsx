@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import type { IconName } from '../../shared/components/Icon';
 import { Icon } from '../../shared/components/Icon';
 import { ThemedText } from '../../shared/components/ThemedText';
@@ -16,6 +16,9 @@ const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
   Pump: 'activity',
   Settings: 'settings',
 };
+
+/** VoiceOver has no trait for a tab. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({
   state,
@@ -35,7 +38,7 @@ export function TabBar({
           return (
             <TouchTarget
               key={key}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={name}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(name)}

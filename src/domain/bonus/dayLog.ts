@@ -1,4 +1,4 @@
-import { createTextSchema } from './names';
+import { createTextSchema } from '../names';
 
 export const LOGGED_STAGE_COUNT_RANGE = { min: 0, max: 99 } as const;
 const MAX_NOTE_LENGTH = 500;

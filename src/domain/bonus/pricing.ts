@@ -1,5 +1,6 @@
 import type { DayEntry, DayLog, PayRates } from './dayLog';
 import type { Template, TemplateContent } from './template';
+import { TEMPLATE_STAGE_COUNT_RANGE } from './template';
 
 export type Salary = Pick<
   TemplateContent,
@@ -83,7 +84,20 @@ export function haveRatesChanged(
   rates: PayRates,
   template: TemplateContent,
 ): boolean {
-  return !haveEqualRates(rates, getCurrentRates(template));
+  const current = getCurrentRates(template);
+  // Repeating the last amount on more rows changes what no stage pays.
+  const stageIndexes = Array.from(
+    { length: TEMPLATE_STAGE_COUNT_RANGE.max },
+    (_, index) => index,
+  );
+  return (
+    rates.dailyRateMinor !== current.dailyRateMinor ||
+    stageIndexes.some(
+      index =>
+        getStageAmount(rates.stageAmountsMinor, index) !==
+        getStageAmount(current.stageAmountsMinor, index),
+    )
+  );
 }
 
 /** A day that was not worked still earns the bonus for its stages. */

@@ -21,13 +21,14 @@ export type AugerSetup = {
   augerCount: number;
 };
 
-export type AugerSpeed = {
+export type SandDemand = {
   concentrationPpa: number;
   cleanRateBpm: number;
   /** Total of all augers. */
   sandRateLbPerMin: number;
-  rpmPerAuger: number;
 };
+
+export type AugerSpeed = SandDemand & { rpmPerAuger: number };
 
 export type DeliveredConcentration =
   | { status: 'ok'; deliveredPpa: number }
@@ -39,20 +40,14 @@ export type TargetDeviation =
   | { status: 'onTarget' | 'under' | 'over'; deviationPercent: number }
   | { status: 'overZeroTarget' };
 
-/**
- * Calculates the speed of each auger that delivers `targetPpa`.
- *
- *     RPM = ppa × clean BPM × 42 ÷ (lb/rev × auger count)
- *
- * Valid for 0–30 ppa, an output > 0 that does not vary with speed, and 1–6
- * identical augers. Source: mass balance on proppant.
- */
-export function calculateRequiredSpeed({
+/** Calculates the clean rate and the total sand rate that give `targetPpa`. */
+export function calculateSandDemand({
   targetPpa: concentrationPpa,
   rate,
-  outputLbPerRev,
-  augerCount,
-}: AugerSetup & { targetPpa: number }): AugerSpeed {
+}: {
+  targetPpa: number;
+  rate: BlenderRate;
+}): SandDemand {
   const cleanRateBpm =
     rate.basis === 'clean'
       ? rate.rateBpm
@@ -65,8 +60,26 @@ export function calculateRequiredSpeed({
     cleanRateBpm,
     concentrationPpa,
   });
-  const rpmPerAuger = sandRateLbPerMin / (outputLbPerRev * augerCount);
-  return { concentrationPpa, cleanRateBpm, sandRateLbPerMin, rpmPerAuger };
+  return { concentrationPpa, cleanRateBpm, sandRateLbPerMin };
+}
+
+/**
+ * Calculates the speed of each auger that delivers `targetPpa`.
+ *
+ *     RPM = ppa × clean BPM × 42 ÷ (lb/rev × auger count)
+ *
+ * Valid for 0–30 ppa, an output > 0 that does not vary with speed, and 1–6
+ * identical augers. Source: mass balance on proppant.
+ */
+export function calculateRequiredSpeed({
+  targetPpa,
+  rate,
+  outputLbPerRev,
+  augerCount,
+}: AugerSetup & { targetPpa: number }): AugerSpeed {
+  const demand = calculateSandDemand({ targetPpa, rate });
+  const rpmPerAuger = demand.sandRateLbPerMin / (outputLbPerRev * augerCount);
+  return { ...demand, rpmPerAuger };
 }
 
 /**

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { LOGGED_STAGE_COUNT_RANGE, noteSchema } from '../bonus/dayLog';
-import { nameSchema, storableTextSchema } from '../bonus/names';
+import { nameSchema, storableTextSchema } from '../names';
 import { isCalendarDate } from '../dates/calendarDate';
 import { CALCULATOR_IDS } from '../presets';
 import { pumpProfileSchema } from '../pump/pumpProfile';

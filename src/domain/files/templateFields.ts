@@ -1,6 +1,6 @@
 /** The template fields that a schedule file and a full export have in common. */
 import * as v from 'valibot';
-import { nameSchema } from '../bonus/names';
+import { nameSchema } from '../names';
 import {
   SALARY_TYPES,
   TEMPLATE_STAGE_COUNT_RANGE,

@@ -1,4 +1,4 @@
-import { MAX_NAME_LENGTH } from '../bonus/names';
+import { MAX_NAME_LENGTH } from '../names';
 import {
   TEMPLATE_STAGE_COUNT_RANGE,
   WORK_DAYS_PER_YEAR_RANGE,

@@ -117,11 +117,12 @@ function createPathItem<Input extends object>(
   return { type: 'unknown', origin: 'value', input, key, value: input[key] };
 }
 
-function findCrossFieldIssues(profile: PumpProfile): CrossFieldIssue[] {
+/** A rule is skipped while one of its numbers is NaN, as in an unfinished form. */
+export function findCrossFieldIssues(profile: PumpProfile): CrossFieldIssue[] {
   const { idleRpm, maxEngineRpm, gears } = profile;
   const issues: CrossFieldIssue[] = [];
-  const hasSpeedRange = idleRpm <= maxEngineRpm;
-  if (!hasSpeedRange) {
+  const isSpeedRangeInverted = idleRpm > maxEngineRpm;
+  if (isSpeedRangeInverted) {
     issues.push({
       message: 'Maximum speed cannot be below idle speed',
       path: [createPathItem(profile, 'maxEngineRpm')],
@@ -143,10 +144,10 @@ function findCrossFieldIssues(profile: PumpProfile): CrossFieldIssue[] {
     if (lowerGear && gear.ratio >= lowerGear.ratio) {
       addGearIssue('ratio', `Ratio must be lower than in gear ${gearIndex}`);
     }
-    if (hasSpeedRange && gear.lockupRpm < idleRpm) {
+    if (!isSpeedRangeInverted && gear.lockupRpm < idleRpm) {
       addGearIssue('lockupRpm', 'Lockup cannot be below idle speed');
     }
-    if (hasSpeedRange && gear.lockupRpm > maxEngineRpm) {
+    if (!isSpeedRangeInverted && gear.lockupRpm > maxEngineRpm) {
       addGearIssue('lockupRpm', 'Lockup cannot be above maximum speed');
     }
   });

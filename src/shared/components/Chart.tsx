@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import Svg, { Text as SvgText } from 'react-native-svg';
 import type { ColorName } from '../theme/theme';
 import { useTheme } from '../theme/theme';
@@ -36,6 +36,9 @@ export function Chart({ summary, height, children }: ChartProps): ReactElement {
   );
 }
 
+/** iOS picks an SVG font by weight within its family; Android, by name only. */
+const BOLD_FONT_WEIGHT = Platform.OS === 'ios' ? '700' : undefined;
+
 type ChartLabelProps = {
   x: number;
   y: number;
@@ -64,6 +67,7 @@ export function ChartLabel({
       fill={colors[color]}
       fontSize={size}
       fontFamily={isBold ? FONTS.bold : FONTS.medium}
+      fontWeight={isBold ? BOLD_FONT_WEIGHT : undefined}
     >
       {children}
     </SvgText>

@@ -14,6 +14,9 @@ type Props = {
   height?: number;
 };
 
+/** The view box's width, which stretches to the bar's. */
+const SCALE = 1000;
+
 export function ProportionBar({
   segments,
   summary,
@@ -30,12 +33,17 @@ export function ProportionBar({
       aria-label={summary}
       style={[styles.track, { borderRadius: height / 2 }]}
     >
-      <Svg width="100%" height={height}>
+      <Svg
+        width="100%"
+        height={height}
+        viewBox={`0 0 ${SCALE} ${height}`}
+        preserveAspectRatio="none"
+      >
         {segments.map(({ fraction, color }, index) => (
           <Rect
             key={color}
-            x={formatPercent(getStart(index))}
-            width={formatPercent(fraction)}
+            x={getStart(index) * SCALE}
+            width={fraction * SCALE}
             height={height}
             fill={colors[color]}
           />
@@ -43,10 +51,6 @@ export function ProportionBar({
       </Svg>
     </View>
   );
-}
-
-function formatPercent(fraction: number): string {
-  return `${(Math.min(Math.max(fraction, 0), 1) * 100).toFixed(2)}%`;
 }
 
 const useStyles = createStyleHook(colors => ({

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import { ActionButton } from './ActionButton';
 import { Columns } from './Columns';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { Notice } from './Notice';
 import { SaveFailureNotice } from './SaveFailureNotice';
 
@@ -26,6 +28,12 @@ export function SaveFooter({
   hasFailed,
   hasInvalidFields = false,
 }: Props): ReactElement {
+  function save(): void {
+    // Blurs the focused field, which holds its error back until then.
+    Keyboard.dismiss();
+    onSave();
+  }
+
   return (
     <>
       {hasInvalidFields && (
@@ -35,17 +43,19 @@ export function SaveFooter({
         />
       )}
       {hasFailed && <SaveFailureNotice />}
-      <Columns>
-        {secondaryAction && (
-          <ActionButton {...secondaryAction} variant="secondary" />
-        )}
-        <ActionButton
-          label={label}
-          icon="check"
-          isBusy={isSaving}
-          onPress={onSave}
-        />
-      </Columns>
+      <DoubleTapGuard>
+        <Columns>
+          {secondaryAction && (
+            <ActionButton {...secondaryAction} variant="secondary" />
+          )}
+          <ActionButton
+            label={label}
+            icon="check"
+            isBusy={isSaving}
+            onPress={save}
+          />
+        </Columns>
+      </DoubleTapGuard>
     </>
   );
 }

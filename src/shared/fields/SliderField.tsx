@@ -1,4 +1,3 @@
-import Slider from '@react-native-community/slider';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createEntry, getDisplayValue } from '../../domain/fields/numericEntry';
@@ -9,76 +8,83 @@ import {
   getValueAtStep,
   stepValue,
 } from '../../domain/fields/stepScale';
-import { UNITS } from '../../domain/units/units';
+import { convertUnit, UNITS } from '../../domain/units/units';
 import { ThemedText } from '../components/ThemedText';
 import { formatFigure } from '../formatting/Figure';
 import { useNumberFormat } from '../formatting/useNumberFormat';
-import { SPACING, TOUCH_TARGET_SIZE } from '../theme/metrics';
-import { useTheme } from '../theme/theme';
+import { LARGE_TOUCH_TARGET_SIZE, SPACING } from '../theme/metrics';
 import { getAdjustableProps } from './adjustableProps';
+import { FieldFrame } from './FieldFrame';
 import type { NumberFieldProps } from './NumberField';
 import { NumberField } from './NumberField';
+import { SliderTrack } from './SliderTrack';
 import { StepButton } from './StepButton';
 
 type Props = Pick<
   NumberFieldProps,
   'definition' | 'entry' | 'onChange' | 'error' | 'placeholder'
 > & {
-  /** In the entry's display unit. Typed values can lie between or past it. */
+  /** The slider's range, in the display unit. The field's limits can be wider. */
   scale: StepScale;
   /** Where the step buttons start while the field has no value. */
   startValue?: number;
+  /** `none` is for a caller that shows the label itself. */
+  labelPosition?: 'above' | 'left' | 'none';
 };
 
 /** One value set three ways: typed, stepped or dragged. */
 export const SliderField = memo(function SliderField({
   scale,
   startValue = scale.min,
+  labelPosition = 'above',
+  error,
   ...fieldProps
 }: Props) {
-  const { colors } = useTheme();
   const numberFormat = useNumberFormat();
   const { definition, entry, onChange } = fieldProps;
-  const { label } = definition;
+  const { label, quantity } = definition;
+  const unit = entry.displayUnit;
   const value = getDisplayValue(entry);
-  const stepIndex = findNearestStep(scale, value ?? scale.min);
-  const canDecrease = value === null || value > scale.min;
-  const canIncrease = value === null || value < scale.max;
-
-  function setValue(nextValue: number): void {
-    onChange(createEntry(nextValue, entry.displayUnit));
-  }
-
-  function onStep(direction: 1 | -1): void {
-    if (direction === 1 ? canIncrease : canDecrease) {
-      setValue(
-        value === null ? startValue : stepValue(scale, value, direction),
-      );
-    }
-  }
-
-  // Positions count from 1, because the slider treats a value of 0 as unset.
-  function slideTo(position: number): void {
-    const nextStepIndex = Math.round(position) - 1;
-    if (nextStepIndex !== stepIndex) {
-      setValue(getValueAtStep(scale, nextStepIndex));
-    }
-  }
-
+  const buttonScale = {
+    ...scale,
+    max: convertUnit(definition.max, quantity.imperial, unit),
+  };
+  const canDecrease = value === null || value > buttonScale.min;
+  const canIncrease = value === null || value < buttonScale.max;
   const valueText = formatFigure({
     label,
     text: value === null ? null : numberFormat.formatTrimmed(value),
-    unit: UNITS[entry.displayUnit].symbol,
+    unit: UNITS[unit].symbol,
   });
 
+  function onStep(direction: 1 | -1): void {
+    if (direction === 1 ? canIncrease : canDecrease) {
+      const nextValue =
+        value === null ? startValue : stepValue(buttonScale, value, direction);
+      onChange(createEntry(nextValue, unit));
+    }
+  }
+
   return (
-    <View>
-      <ThemedText variant="label" color="secondaryText">
-        {label}
-      </ThemedText>
+    // `error` goes below the slider, which must not move during a drag.
+    <FieldFrame
+      label={labelPosition === 'above' ? label : undefined}
+      error={error}
+    >
       <View style={styles.row}>
+        {labelPosition === 'left' && (
+          <View style={styles.leftLabel}>
+            <ThemedText variant="label" color="secondaryText">
+              {label}
+            </ThemedText>
+          </View>
+        )}
         <View style={styles.field}>
-          <NumberField {...fieldProps} hidesLabel />
+          <NumberField
+            {...fieldProps}
+            hidesLabel
+            isInvalid={error !== undefined}
+          />
         </View>
         <StepButton
           icon="minus"
@@ -103,32 +109,31 @@ export const SliderField = memo(function SliderField({
         })}
         style={styles.track}
       >
-        <View aria-hidden>
-          <Slider
-            testID={`${label} slider`}
-            minimumValue={1}
-            maximumValue={countSteps(scale) + 1}
-            step={1}
-            value={stepIndex + 1}
-            onValueChange={slideTo}
-            onSlidingComplete={slideTo}
-            tapToSeek
-            thumbSize={28}
-            minimumTrackTintColor={colors.accentFill}
-            maximumTrackTintColor={colors.track}
-            thumbTintColor={colors.accentFill}
-            style={styles.slider}
-          />
-        </View>
+        <SliderTrack
+          testID={`${label} slider`}
+          stepCount={countSteps(scale)}
+          stepIndex={findNearestStep(scale, value ?? scale.min)}
+          onChange={stepIndex =>
+            onChange(createEntry(getValueAtStep(scale, stepIndex), unit))
+          }
+        />
       </View>
-    </View>
+    </FieldFrame>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm, marginTop: SPACING.xs + 2 },
-  field: { flex: 1 },
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  leftLabel: {
+    flex: 1,
+    height: LARGE_TOUCH_TARGET_SIZE,
+    justifyContent: 'center',
+  },
+  field: { flex: 2.4 },
   // The inset keeps the thumb clear of the edge swipe that goes back.
-  track: { marginHorizontal: SPACING.xs, marginBottom: -SPACING.sm },
-  slider: { height: TOUCH_TARGET_SIZE },
+  track: {
+    marginHorizontal: SPACING.xs,
+    marginTop: -SPACING.xs - 2,
+    marginBottom: -SPACING.sm,
+  },
 });

@@ -3,6 +3,7 @@ import type { FieldDefinition } from '../../domain/fields/FieldDefinition';
 import type { Entries, FieldDefinitions } from '../../domain/fields/fieldGroup';
 import { mapFields } from '../../domain/fields/fieldGroup';
 import type { NumericEntry } from '../../domain/fields/numericEntry';
+import { writeEntryValue } from '../../domain/fields/numericEntry';
 
 /** The props that connect a `NumberField` to its state. */
 export type EntryField = {
@@ -33,4 +34,12 @@ export function useEntryFields<Name extends string>(
     entry: entries[name],
     onChange: changeHandlers[name],
   }));
+}
+
+/** Sets a picked value, given in formula units, and keeps the display unit. */
+export function writeFieldValue(
+  { definition, entry, onChange }: EntryField,
+  value: number,
+): void {
+  onChange(writeEntryValue(definition, entry, value));
 }

@@ -13,6 +13,7 @@ export type MoneyFormat = {
   formatCompact(amountMinor: number): string;
   /** With the ISO code as its unit, unless the code is already the symbol. */
   createFigure(label: string, amountMinor: number | null): Figure;
+  /** For use beside the ISO code, which it does not repeat. */
   createShortFigure(label: string, amountMinor: number | null): Figure;
 };
 
@@ -59,7 +60,10 @@ export function createMoneyFormat(
     }),
     createShortFigure: (label, amountMinor) => ({
       label,
-      text: amountMinor === null ? null : formatShort(amountMinor),
+      text:
+        amountMinor === null
+          ? null
+          : formatShort(amountMinor).replace(`${currency}\u00a0`, ''),
       unit: '',
     }),
   };

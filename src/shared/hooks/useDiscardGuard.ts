@@ -1,16 +1,18 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
+import { useCloseScreen } from '../navigation/useCloseScreen';
 import { useDialogs } from '../overlays/useDialogs';
 
 /**
  * Asks before a back gesture or button discards unsaved changes. Returns a
  * function that leaves without asking, for use after a save or delete. By
- * default it goes back; `navigate` replaces that.
+ * default it closes the screen; `navigate` replaces that.
  */
 export function useDiscardGuard(
   hasUnsavedChanges: boolean,
 ): (navigate?: () => void) => void {
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { confirm } = useDialogs();
   const [exit, setExit] = useState<{ navigate: () => void } | null>(null);
 
@@ -33,8 +35,8 @@ export function useDiscardGuard(
   }, [exit]);
 
   return useCallback(
-    (navigate = () => navigation.goBack()) =>
+    (navigate = closeScreen) =>
       setExit(currentExit => currentExit ?? { navigate }),
-    [navigation],
+    [closeScreen],
   );
 }

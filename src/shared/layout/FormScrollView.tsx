@@ -1,20 +1,29 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { createFocusOrder, FocusOrderContext } from '../fields/focusOrder';
 import { CONTENT_COLUMN, SPACING } from '../theme/metrics';
 
-type Props = { bottomInset: number; children: ReactNode };
+type Props = {
+  bottomInset: number;
+  initialScrollY?: number;
+  children: ReactNode;
+};
 
 /** Room for the label above a focused field and the message below it. */
 const FOCUS_MARGIN = 36;
 
 /** Scrolls a screen's content, and keeps the focused field in view. */
-export function FormScrollView({ bottomInset, children }: Props): ReactElement {
+export function FormScrollView({
+  bottomInset,
+  initialScrollY = 0,
+  children,
+}: Props): ReactElement {
   const [focusOrder] = useState(createFocusOrder);
   const viewportRef = useRef<View>(null);
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollOffset = useRef(0);
+  const pendingScrollY = useRef(initialScrollY);
 
   function revealFocusedField(): void {
     const field = focusOrder.getFocusedInput()?.getBoundingClientRect();
@@ -26,6 +35,25 @@ export function FormScrollView({ bottomInset, children }: Props): ReactElement {
     if (hiddenHeight > 0) {
       const y = scrollOffset.current + hiddenHeight;
       scrollViewRef.current?.scrollTo({ y, animated: false });
+    }
+  }
+
+  // iOS limits a scroll to the old bounds until the keyboard's animation ends.
+  const onKeyboardShown = useEffectEvent(revealFocusedField);
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      onKeyboardShown(),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  function applyInitialScroll(): void {
+    if (pendingScrollY.current > 0) {
+      scrollViewRef.current?.scrollTo({
+        y: pendingScrollY.current,
+        animated: false,
+      });
+      pendingScrollY.current = 0;
     }
   }
 
@@ -43,6 +71,7 @@ export function FormScrollView({ bottomInset, children }: Props): ReactElement {
           scrollOffset.current = nativeEvent.contentOffset.y;
         }}
         scrollEventThrottle={16}
+        onContentSizeChange={applyInitialScroll}
         contentContainerStyle={[
           styles.content,
           { paddingBottom: SPACING.lg + bottomInset },

@@ -24,6 +24,7 @@ type Props = {
   headerContent?: ReactNode;
   /** Pinned below the content. */
   footer?: ReactNode;
+  initialScrollY?: number;
   children: ReactNode;
 };
 
@@ -36,6 +37,7 @@ export function ScreenLayout({
   summary,
   headerContent,
   footer,
+  initialScrollY,
   children,
 }: Props): ReactElement {
   const styles = useStyles();
@@ -59,7 +61,10 @@ export function ScreenLayout({
         {headerContent}
       </ScreenHeader>
       <View style={[styles.body, sideInsets]}>
-        <FormScrollView bottomInset={hasFooter ? 0 : bottomInset}>
+        <FormScrollView
+          initialScrollY={initialScrollY}
+          bottomInset={hasFooter ? 0 : bottomInset}
+        >
           {isSpaceLimited && summary && summary.details.length > 0 && (
             <Panel>
               <View style={styles.details}>

@@ -23,7 +23,12 @@ export type StackRoutes = {
   Converter: undefined;
 
   /** `edit` opens the date's log if it has one; `new` always starts one. */
-  DayEditor: { date: string; mode: 'new' | 'edit' };
+  DayEditor: {
+    date: string;
+    mode: 'new' | 'edit';
+    /** Where a new entry's switch starts. The default is true. */
+    isWorkedDay?: boolean;
+  };
   Templates: undefined;
   /** Without `templateId` it starts a blank template. */
   TemplateEditor: { templateId?: string; isDuplicate?: boolean };

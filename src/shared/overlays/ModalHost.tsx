@@ -7,7 +7,8 @@ import {
   useRef,
   useState,
 } from 'react';
-import { Keyboard, Modal, Platform } from 'react-native';
+import { Keyboard, Modal, Platform, StyleSheet } from 'react-native';
+import { DoubleTapGuard } from '../components/DoubleTapGuard';
 import { SheetFrame } from './SheetFrame';
 
 /**
@@ -78,12 +79,14 @@ export function ModalHost({ children }: { children: ReactNode }): ReactElement {
         onDismiss={Platform.OS === 'ios' ? finishDismissal : undefined}
       >
         {presentation && (
-          <SheetFrame
-            title={presentation.title}
-            onDismiss={presentation.dismiss}
-          >
-            {presentation.content}
-          </SheetFrame>
+          <DoubleTapGuard style={styles.fill}>
+            <SheetFrame
+              title={presentation.title}
+              onDismiss={presentation.dismiss}
+            >
+              {presentation.content}
+            </SheetFrame>
+          </DoubleTapGuard>
         )}
       </Modal>
     </ModalContext>
@@ -97,3 +100,5 @@ export function usePresentModal(): PresentModal {
   }
   return presentModal;
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { createContext, useContext, useEffect, useState } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { Animated, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
 import { ThemedText } from '../components/ThemedText';
@@ -13,21 +13,24 @@ import { LARGE_TOUCH_TARGET_SIZE, RADIUS, SPACING } from '../theme/metrics';
 type Toast = {
   message: string;
   isError?: boolean;
-  action?: { label: string; onPress: () => void };
+  /** Adds an Undo button. The next edit or change of screen withdraws it. */
+  onUndo?: () => void;
 };
 
 const BRIEF_DURATION_MS = 3000;
-/** Long enough to read an error, or to reach an action with gloves on. */
+/** Long enough to read an error, or to reach Undo with gloves on. */
 const LONG_DURATION_MS = 8000;
 /** Clears a screen's footer or the tab bar. */
 const BOTTOM_OFFSET = 84;
 
-const ToastContext = createContext<((toast: Toast) => void) | null>(null);
+type ToastControls = { showToast(toast: Toast): void; withdrawUndo(): void };
+
+const ToastContext = createContext<ToastControls | null>(null);
 
 type ToastBarProps = { toast: Toast; onDismiss: () => void };
 
 function ToastBar({ toast, onDismiss }: ToastBarProps): ReactElement {
-  const { message, isError, action } = toast;
+  const { message, isError, onUndo } = toast;
   const insets = useSafeAreaInsets();
   const entranceStyle = useEntranceAnimation(SPACING.md);
   useAnnouncement(message);
@@ -37,7 +40,7 @@ function ToastBar({ toast, onDismiss }: ToastBarProps): ReactElement {
         style={[
           styles.bar,
           isError && styles.error,
-          !action && styles.passive,
+          !onUndo && styles.passive,
           entranceStyle,
         ]}
       >
@@ -45,16 +48,16 @@ function ToastBar({ toast, onDismiss }: ToastBarProps): ReactElement {
         <ThemedText role="alert" color="onFill" style={styles.message}>
           {message}
         </ThemedText>
-        {action && (
+        {onUndo && (
           <TouchTarget
-            aria-label={action.label}
+            aria-label="Undo"
             onPress={() => {
               onDismiss();
-              action.onPress();
+              onUndo();
             }}
           >
             <ThemedText variant="button" color="headerUnit">
-              {action.label}
+              Undo
             </ThemedText>
           </TouchTarget>
         )}
@@ -65,32 +68,49 @@ function ToastBar({ toast, onDismiss }: ToastBarProps): ReactElement {
 
 export function ToastHost({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
+  const [controls] = useState<ToastControls>(() => ({
+    showToast(nextToast) {
+      // The keyboard would cover the toast.
+      Keyboard.dismiss();
+      setToast(nextToast);
+    },
+    withdrawUndo: () => setToast(current => (current?.onUndo ? null : current)),
+  }));
 
   useEffect(() => {
     if (toast === null) {
       return undefined;
     }
     const duration =
-      toast.action || toast.isError ? LONG_DURATION_MS : BRIEF_DURATION_MS;
+      toast.onUndo || toast.isError ? LONG_DURATION_MS : BRIEF_DURATION_MS;
     const timer = setTimeout(() => setToast(null), duration);
     return () => clearTimeout(timer);
   }, [toast]);
 
   return (
-    <ToastContext value={setToast}>
+    <ToastContext value={controls}>
       {children}
       {toast && <ToastBar toast={toast} onDismiss={() => setToast(null)} />}
     </ToastContext>
   );
 }
 
-/** Returns the function that shows a toast, replacing the current one. */
-export function useToast(): (toast: Toast) => void {
-  const showToast = useContext(ToastContext);
-  if (showToast === null) {
-    throw new Error('useToast requires a ToastHost ancestor.');
+function useToastControls(): ToastControls {
+  const controls = useContext(ToastContext);
+  if (controls === null) {
+    throw new Error('useToastControls requires a ToastHost ancestor.');
   }
-  return showToast;
+  return controls;
+}
+
+/** Returns the function that shows a toast, replacing the current one. */
+export function useToast(): ToastControls['showToast'] {
+  return useToastControls().showToast;
+}
+
+/** Returns the function to call on an edit that a late Undo would overwrite. */
+export function useWithdrawUndo(): ToastControls['withdrawUndo'] {
+  return useToastControls().withdrawUndo;
 }
 
 const styles = StyleSheet.create({

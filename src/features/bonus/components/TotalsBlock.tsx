@@ -67,13 +67,13 @@ export function TotalsBlock({ totals }: { totals: Totals }): ReactElement {
         <View style={styles.part}>
           <LegendItem label="Bonus" color="accentFill" />
           <ThemedText variant="smallFigure" shrinksToFit>
-            {money.formatShort(totals.bonusMinor)}
+            {money.createShortFigure('Bonus', totals.bonusMinor).text}
           </ThemedText>
         </View>
         <View style={styles.part}>
           <LegendItem label="Day pay" color="secondSeries" />
           <ThemedText variant="smallFigure" shrinksToFit>
-            {money.formatShort(totals.dayPayMinor)}
+            {money.createShortFigure('Day pay', totals.dayPayMinor).text}
           </ThemedText>
         </View>
       </View>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
+import type { Template } from '../../../domain/bonus/template';
 import { PendingScreen } from '../../../shared/layout/PendingScreen';
 import { ScreenLayout } from '../../../shared/layout/ScreenLayout';
 import type { ScreenProps } from '../../../shared/navigation/routes';
@@ -11,17 +12,23 @@ import { readDayEditor } from '../viewmodels/readDayEditor';
 export function DayEditorScreen({
   route,
 }: ScreenProps<'DayEditor'>): ReactElement {
-  const { date, mode } = route.params;
+  const { date, mode, isWorkedDay = true } = route.params;
   const query = useEditorQuery(
     useCallback(
       repository => readDayEditor(repository, { date, mode }),
       [date, mode],
     ),
   );
+  // Once the editor is open, a reload that finds no usable template keeps it open.
+  const [initialTemplate, setInitialTemplate] = useState<Template | null>(null);
+  if (initialTemplate === null && query.data?.initialTemplate) {
+    setInitialTemplate(query.data.initialTemplate);
+  }
+
   if (!query.data) {
     return <PendingScreen title="Log a day" query={query} />;
   }
-  const { initialTemplate } = query.data;
+
   if (initialTemplate === null) {
     return (
       <ScreenLayout title="Log a day">
@@ -33,6 +40,11 @@ export function DayEditorScreen({
     );
   }
   return (
-    <DayEditor {...query.data} initialTemplate={initialTemplate} date={date} />
+    <DayEditor
+      {...query.data}
+      initialTemplate={initialTemplate}
+      date={date}
+      isWorkedDay={isWorkedDay}
+    />
   );
 }

@@ -60,7 +60,7 @@ function summarizeMonth(
   );
   return {
     main: money.createFigure(
-      `${formatMonth(month, isThisYear ? 'name' : 'nameAndYear')} · ${formatCount(totals.stageCount, 'stage')}`,
+      `${formatMonth(month, isThisYear ? 'name' : 'nameAndYear')} · ${formatCount(totals.stageCount, 'stage').replace(' ', '\u00a0')}`,
       calculateTotalPay(totals),
     ),
     details: [

@@ -14,6 +14,7 @@ import type { DayEditorData } from './readDayEditor';
 export type DayEditorSource = DayEditorData & {
   initialTemplate: Template;
   date: string;
+  isWorkedDay: boolean;
 };
 
 type Draft = DayEntry & {
@@ -35,13 +36,17 @@ type DayDraft = {
 };
 
 export function useDayDraft(source: DayEditorSource): DayDraft {
-  // The source reloads after a write; the draft keeps the log that it began on.
-  const [savedDayLog] = useState(source.savedDayLog);
+  const [initialDayLog] = useState(source.savedDayLog);
+  // The source reloads after a write, which can reprice, move or delete the log.
+  const savedDayLog =
+    initialDayLog && source.savedDayLog?.id === initialDayLog.id
+      ? source.savedDayLog
+      : initialDayLog;
   const [initialDraft] = useState<Draft>(() => ({
     id: savedDayLog?.id ?? nanoid(),
     date: source.date,
     stageCount: source.initialStageCount,
-    isWorkedDay: savedDayLog?.isWorkedDay ?? true,
+    isWorkedDay: savedDayLog?.isWorkedDay ?? source.isWorkedDay,
     note: savedDayLog?.note ?? '',
     templateId: source.initialTemplate.id,
     usesCurrentRates: false,

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useRef } from 'react';
 import type { DayLog } from '../../../domain/bonus/dayLog';
 import { noteSchema } from '../../../domain/bonus/dayLog';
 import { listBonusTerms } from '../../../domain/bonus/pricing';
@@ -76,7 +75,6 @@ export function useDayEditorViewModel(
   const dayDraft = useDayDraft(source);
   const { draft, updateDraft, dayLog } = dayDraft;
   const leave = useDiscardGuard(dayDraft.hasUnsavedChanges);
-  const isSaved = useRef(false);
   const money = createMoneyFormat(dayLog.currency, numberFormat);
   const noteError = findTextError(noteSchema, dayLog.note);
   const dateLabel = formatDate(draft.date, 'weekday');
@@ -105,21 +103,29 @@ export function useDayEditorViewModel(
   }
 
   /** Resolves to true once the log is stored. */
-  async function storeDayLog(replaceExisting = false): Promise<boolean> {
-    if (noteError !== undefined || isSaved.current) {
+  async function storeDayLog(replacedDayLog?: DayLog): Promise<boolean> {
+    if (noteError !== undefined) {
       return false;
     }
+    // A new entry takes over the id of the log that it replaces, so that an
+    // older export still matches that day and a restore cannot pay it twice.
+    const id = dayDraft.isNew && replacedDayLog ? replacedDayLog.id : dayLog.id;
     const result = await write(repository =>
-      repository.saveDayLog(dayLog, { replaceExisting }),
+      repository.saveDayLog(
+        { ...dayLog, id },
+        { replaceExisting: replacedDayLog !== undefined },
+      ),
     );
     if (result.status !== 'done') {
       return false;
     }
     if (result.value.status === 'dateClash') {
-      const isConfirmed = await confirmReplacement(result.value.existingDayLog);
-      return isConfirmed && storeDayLog(true);
+      const { existingDayLog } = result.value;
+      return (
+        (await confirmReplacement(existingDayLog)) &&
+        storeDayLog(existingDayLog)
+      );
     }
-    isSaved.current = true;
     showToast({ message: `Saved ${dateLabel}` });
     return true;
   }
@@ -185,7 +191,13 @@ export function useDayEditorViewModel(
     async saveAndOpenNextDay() {
       if (await storeDayLog()) {
         const date = addCalendarDays(draft.date, 1);
-        leave(() => navigation.replace('DayEditor', { date, mode: 'edit' }));
+        leave(() =>
+          navigation.replace('DayEditor', {
+            date,
+            mode: 'edit',
+            isWorkedDay: draft.isWorkedDay,
+          }),
+        );
       }
     },
     async deleteDay() {

@@ -11,7 +11,7 @@ import type { Figure } from '../../../shared/formatting/Figure';
 import { formatCount } from '../../../shared/formatting/formatCount';
 import { createMoneyFormat } from '../../../shared/formatting/moneyFormat';
 import { useNumberFormat } from '../../../shared/formatting/useNumberFormat';
-import { useDiscardGuard } from '../../../shared/hooks/useDiscardGuard';
+import { useCloseScreen } from '../../../shared/navigation/useCloseScreen';
 import { useToday } from '../../../shared/hooks/useToday';
 import { useToast } from '../../../shared/overlays/ToastHost';
 import { useDatePicker } from '../../../shared/overlays/useDatePicker';
@@ -87,7 +87,7 @@ export function useRecalculateViewModel(
   const { openDatePicker, datePickerDialog } = useDatePicker();
   const { write, isWriting, hasFailed } = useRepositoryWrite();
   const showToast = useToast();
-  const leave = useDiscardGuard(false);
+  const closeScreen = useCloseScreen();
   const [fromDate, setFromDate] = useState(getFirstDate(getMonth(today)));
   const query = useRepositoryQuery(
     useCallback(
@@ -120,7 +120,7 @@ export function useRecalculateViewModel(
         showToast({
           message: `Recalculated ${formatCount(dayLogs.length, 'day')}`,
         });
-        leave();
+        closeScreen();
       }
     },
   };

@@ -1,10 +1,11 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { useRef, useState } from 'react';
-import { createUniqueName } from '../../../domain/bonus/names';
+import { useState } from 'react';
+import { createUniqueName } from '../../../domain/names';
 import {
   getCurrentRates,
   haveRatesChanged,
 } from '../../../domain/bonus/pricing';
+import type { Template } from '../../../domain/bonus/template';
 import { createTemplate } from '../../../domain/bonus/template';
 import { serializeTemplateFile } from '../../../domain/files/templateFile';
 import { searchCurrencies } from '../../../domain/money/currencies';
@@ -45,6 +46,20 @@ type TemplateEditorViewModel = {
 
 const DEFAULT_CURRENCY = 'USD';
 
+const RECALCULATION_OFFER = {
+  title: 'New rates saved',
+  message:
+    'Days already logged keep their old rates. If the change is backdated, recalculate them from a date.',
+  confirmLabel: 'Recalculate',
+  cancelLabel: 'Keep old rates',
+};
+
+const SAVE_FIRST_PROMPT = {
+  title: 'Save your changes first?',
+  message: 'Days are recalculated with the saved rates.',
+  confirmLabel: 'Save',
+};
+
 function createInitialForm({
   templateId,
   isDuplicate,
@@ -73,7 +88,6 @@ export function useTemplateEditorViewModel(
   const showToast = useToast();
   const writer = useRepositoryWrite();
   const [newId] = useState(nanoid);
-  const isSaved = useRef(false);
 
   const usage = source.isDuplicate
     ? undefined
@@ -92,14 +106,14 @@ export function useTemplateEditorViewModel(
 
   const openDuplicate = (): void =>
     navigation.replace('TemplateEditor', { templateId: id, isDuplicate: true });
-  const openRecalculation = (): void =>
-    navigation.navigate('Recalculate', { templateId: id });
+  const leaveForRecalculation = (): void =>
+    leave(() => navigation.replace('Recalculate', { templateId: id }));
 
-  /** Resolves to true once the template is stored. */
-  async function storeTemplate(): Promise<boolean> {
+  /** Resolves to the stored template, or null if it is invalid or not stored. */
+  async function storeTemplate(): Promise<Template | null> {
     const content = submitForm();
-    if (content === null || isSaved.current) {
-      return false;
+    if (content === null) {
+      return null;
     }
     const template = saved
       ? { ...saved, ...content, updatedAt: getNow().toISOString() }
@@ -107,44 +121,31 @@ export function useTemplateEditorViewModel(
     const result = await writer.write(repository =>
       repository.saveTemplate(template),
     );
-    if (result.status === 'done') {
-      isSaved.current = true;
-    }
-    return result.status === 'done';
+    return result.status === 'done' ? template : null;
   }
 
   async function saveTemplate(): Promise<void> {
-    const content = submitForm();
-    if (content === null || !(await storeTemplate())) {
+    const template = await storeTemplate();
+    if (template === null) {
       return;
     }
     const hasNewRates =
       saved &&
       dayLogCount > 0 &&
-      haveRatesChanged(getCurrentRates(saved), content);
-    showToast(
-      hasNewRates
-        ? {
-            message: 'Saved. Past days keep their old rates.',
-            action: { label: 'Recalculate', onPress: openRecalculation },
-          }
-        : { message: `Saved “${content.name}”` },
-    );
-    leave();
+      haveRatesChanged(getCurrentRates(saved), template);
+    if (hasNewRates && (await confirm(RECALCULATION_OFFER))) {
+      leaveForRecalculation();
+    } else {
+      showToast({ message: `Saved “${template.name}”` });
+      leave();
+    }
   }
 
   async function recalculate(): Promise<void> {
     if (!hasUnsavedChanges) {
-      openRecalculation();
-      return;
-    }
-    const isConfirmed = await confirm({
-      title: 'Save your changes first?',
-      message: 'Days are recalculated with the saved rates.',
-      confirmLabel: 'Save',
-    });
-    if (isConfirmed && (await storeTemplate())) {
-      leave(() => navigation.replace('Recalculate', { templateId: id }));
+      navigation.navigate('Recalculate', { templateId: id });
+    } else if ((await confirm(SAVE_FIRST_PROMPT)) && (await storeTemplate())) {
+      leaveForRecalculation();
     }
   }
 

@@ -1,5 +1,5 @@
 import { useCallback, useMemo, useState } from 'react';
-import { nameSchema } from '../../../domain/bonus/names';
+import { nameSchema } from '../../../domain/names';
 import { calculateDailyRate } from '../../../domain/bonus/pricing';
 import type { TemplateContent } from '../../../domain/bonus/template';
 import type { FieldDefinition } from '../../../domain/fields/FieldDefinition';
@@ -10,7 +10,7 @@ import { NO_VALUE } from '../../../shared/formatting/Figure';
 import type { MoneyFormat } from '../../../shared/formatting/moneyFormat';
 import { createMoneyFormat } from '../../../shared/formatting/moneyFormat';
 import { useNumberFormat } from '../../../shared/formatting/useNumberFormat';
-import { useToast } from '../../../shared/overlays/ToastHost';
+import { useToast, useWithdrawUndo } from '../../../shared/overlays/ToastHost';
 import type { TemplateForm } from './templateForm';
 import {
   fillDown,
@@ -71,7 +71,15 @@ export function useTemplateForm(
   const numberFormat = useNumberFormat();
   const showToast = useToast();
   const [initialForm] = useState(createInitialForm);
-  const [form, setForm] = useState(initialForm);
+  const [form, setFormState] = useState(initialForm);
+  const withdrawUndo = useWithdrawUndo();
+  const setForm = useCallback(
+    (change: (form: TemplateForm) => TemplateForm) => {
+      withdrawUndo();
+      setFormState(change);
+    },
+    [withdrawUndo],
+  );
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [focusedStageIndex, setFillSourceIndex] = useState(0);
   const { currency } = form;
@@ -106,7 +114,7 @@ export function useTemplateForm(
           index === stageIndex ? entry : amount,
         ),
       })),
-    [],
+    [setForm],
   );
   const updateForm = (change: Partial<TemplateForm>): void =>
     setForm(current => ({ ...current, ...change }));
@@ -137,18 +145,10 @@ export function useTemplateForm(
       fillSourceIndex < form.stageCount - 1 &&
       stageAmountsMinor[fillSourceIndex] !== null,
     fillStagesDown() {
-      const { stageAmounts } = form;
-      setForm(fillDown(form, fillSourceIndex));
-      const restoreAmounts = (): void =>
-        setForm(current => ({
-          ...current,
-          stageAmounts: current.stageAmounts.map(
-            (entry, index) => stageAmounts[index] ?? entry,
-          ),
-        }));
+      setForm(current => fillDown(current, fillSourceIndex));
       showToast({
         message: `Copied stage ${fillSourceIndex + 1} to the stages below`,
-        action: { label: 'Undo', onPress: restoreAmounts },
+        onUndo: () => setForm(() => form),
       });
     },
     hasInvalidFields: hasSubmitted && content === null,

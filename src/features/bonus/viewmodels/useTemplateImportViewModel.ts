@@ -1,6 +1,6 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { useState } from 'react';
-import { createUniqueName } from '../../../domain/bonus/names';
+import { createUniqueName } from '../../../domain/names';
 import { calculateDailyRate } from '../../../domain/bonus/pricing';
 import type { Template, TemplateContent } from '../../../domain/bonus/template';
 import { createTemplate } from '../../../domain/bonus/template';
@@ -8,7 +8,7 @@ import type { SaveState } from '../../../shared/components/SaveFooter';
 import type { Figure } from '../../../shared/formatting/Figure';
 import { createMoneyFormat } from '../../../shared/formatting/moneyFormat';
 import { useNumberFormat } from '../../../shared/formatting/useNumberFormat';
-import { useDiscardGuard } from '../../../shared/hooks/useDiscardGuard';
+import { useCloseScreen } from '../../../shared/navigation/useCloseScreen';
 import { useToast } from '../../../shared/overlays/ToastHost';
 import { useRepositoryQuery } from '../../../shared/services/useRepositoryQuery';
 import { useRepositoryWrite } from '../../../shared/services/useRepositoryWrite';
@@ -29,7 +29,7 @@ export function useTemplateImportViewModel(
 ): TemplateImportViewModel {
   const { getNow } = useServices();
   const showToast = useToast();
-  const leave = useDiscardGuard(false);
+  const closeScreen = useCloseScreen();
   const { write, isWriting, hasFailed } = useRepositoryWrite();
   const templates = useRepositoryQuery(readTemplates).data ?? [];
   const money = createMoneyFormat(content.currency, useNumberFormat());
@@ -75,7 +75,7 @@ export function useTemplateImportViewModel(
       });
       if (result.status === 'done') {
         showToast({ message: `Imported “${result.value}”` });
-        leave();
+        closeScreen();
       }
     },
   };

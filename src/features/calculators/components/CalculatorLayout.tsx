@@ -44,7 +44,7 @@ export function CalculatorLayout({
       footer={<CalculatorFooter calculator={calculator} />}
     >
       {children}
-      <FormulaPanel getFormula={getFormula} />
+      <FormulaPanel getFormula={getFormula} getReport={getReport} />
     </ScreenLayout>
   );
 }

@@ -1,107 +1,87 @@
 import type { ReactElement } from 'react';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { createTextSchema, MAX_NAME_LENGTH } from '../../../domain/bonus/names';
-import { Columns } from '../../../shared/components/Columns';
 import { FigureContainer } from '../../../shared/components/FigureContainer';
 import { FigureValue } from '../../../shared/components/FigureValue';
 import { IconButton } from '../../../shared/components/IconButton';
-import { findTextError } from '../../../shared/fields/findTextError';
+import { ThemedText } from '../../../shared/components/ThemedText';
 import { NumberField } from '../../../shared/fields/NumberField';
-import { TextField } from '../../../shared/fields/TextField';
 import type { Figure } from '../../../shared/formatting/Figure';
-import { SPACING } from '../../../shared/theme/metrics';
-import type { Chemical } from '../inputs/cleanRateInputs';
 import {
-  getChemicalForm,
-  getChemicalName,
-  switchChemicalForm,
-} from '../inputs/cleanRateInputs';
+  LARGE_TOUCH_TARGET_SIZE,
+  SPACING,
+} from '../../../shared/theme/metrics';
+import type { Chemical } from '../inputs/cleanRateInputs';
+import { getChemicalForm, switchChemicalForm } from '../inputs/cleanRateInputs';
 
-type InputProps = {
+type ControlProps = {
   chemical: Chemical;
-  index: number;
+  name: string;
   onChange: (chemical: Chemical) => void;
+  onEdit: (chemical: Chemical, name: string) => void;
 };
 
-type RemoveProps = { onRemove: (chemical: Chemical, index: number) => void };
-
-const chemicalNameSchema = createTextSchema(MAX_NAME_LENGTH);
-
-// The inputs are memoized apart from the rate, which changes on every keystroke
-// in the slurry fields.
-
-const ChemicalName = memo(function ChemicalName({
+/** Memoized apart from the rate, which follows every keystroke in the slurry. */
+const ChemicalControls = memo(function ChemicalControls({
   chemical,
-  index,
+  name,
   onChange,
-  onRemove,
-}: InputProps & RemoveProps) {
+  onEdit,
+}: ControlProps) {
+  const { loading } = chemical;
   return (
-    <View style={styles.nameRow}>
-      <View style={styles.name}>
-        <TextField
-          label={`Chemical ${index + 1} name`}
+    <>
+      <View style={styles.loading}>
+        <NumberField
+          definition={{
+            ...getChemicalForm(loading).loading,
+            label: `${name} loading`,
+          }}
           hidesLabel
-          placeholder={`Chemical ${index + 1}`}
-          value={chemical.name}
-          onChangeText={name => onChange({ ...chemical, name })}
-          error={findTextError(chemicalNameSchema, chemical.name)}
+          entry={loading}
+          onChange={entry => onChange({ ...chemical, loading: entry })}
+          onCycleUnit={() =>
+            onChange({ ...chemical, loading: switchChemicalForm(loading) })
+          }
         />
       </View>
       <IconButton
-        icon="x"
-        accessibilityLabel={`Remove ${getChemicalName(chemical, index)}`}
-        onPress={() => onRemove(chemical, index)}
+        icon="edit-2"
+        accessibilityLabel={`Rename or remove ${name}`}
+        onPress={() => onEdit(chemical, name)}
       />
-    </View>
-  );
-});
-
-const ChemicalLoading = memo(function ChemicalLoading({
-  chemical,
-  index,
-  onChange,
-}: InputProps) {
-  const { loading } = chemical;
-  return (
-    <NumberField
-      definition={{
-        ...getChemicalForm(loading).loading,
-        label: `${getChemicalName(chemical, index)} loading`,
-      }}
-      hidesLabel
-      placeholder="Loading"
-      entry={loading}
-      onChange={entry => onChange({ ...chemical, loading: entry })}
-      onCycleUnit={() =>
-        onChange({ ...chemical, loading: switchChemicalForm(loading) })
-      }
-    />
+    </>
   );
 });
 
 export function ChemicalRow({
   rate,
-  onRemove,
-  ...inputProps
-}: InputProps & RemoveProps & { rate: Figure }): ReactElement {
+  ...controlProps
+}: ControlProps & { rate: Figure }): ReactElement {
   return (
     <View style={styles.row}>
-      <ChemicalName {...inputProps} onRemove={onRemove} />
-      <Columns>
-        <ChemicalLoading {...inputProps} />
-        <FigureContainer figure={rate} style={styles.rate}>
-          <FigureValue figure={rate} variant="input" />
-        </FigureContainer>
-      </Columns>
+      <FigureContainer figure={rate} style={styles.rate}>
+        <ThemedText variant="caption" color="secondaryText">
+          {controlProps.name}
+        </ThemedText>
+        <FigureValue figure={rate} variant="figure" />
+      </FigureContainer>
+      <ChemicalControls {...controlProps} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { gap: SPACING.sm, paddingVertical: SPACING.md },
-  nameRow: { flexDirection: 'row', marginRight: -SPACING.sm },
-  name: { flex: 1 },
-  rate: { minHeight: 52, alignItems: 'flex-end' },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    marginRight: -SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
+  rate: {
+    flex: 1,
+    minHeight: LARGE_TOUCH_TARGET_SIZE,
+    marginRight: SPACING.sm,
+  },
+  loading: { flex: 1.1 },
 });

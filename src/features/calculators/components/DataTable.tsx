@@ -18,6 +18,8 @@ export type Table = { columns: TableColumn[]; rows: TableRow[] };
 
 type RowProps = TableRow & { label: string; isRuled: boolean };
 
+const MAX_FULL_SIZE_COLUMN_COUNT = 4;
+
 /** `label` contains every cell, so equal labels mean equal cells. */
 function areRowsEqual(previous: RowProps, next: RowProps): boolean {
   return (
@@ -46,7 +48,10 @@ const Row = memo(function Row({
       variant="smallFigure"
       color={isHighlighted ? 'accentText' : 'text'}
       shrinksToFit
-      style={index === 0 ? styles.firstCell : styles.cell}
+      style={[
+        index === 0 ? styles.firstCell : styles.cell,
+        cells.length > MAX_FULL_SIZE_COLUMN_COUNT && styles.denseCell,
+      ]}
     >
       {cell}
     </ThemedText>
@@ -82,7 +87,7 @@ export function TableHeading({
     <View aria-hidden style={styles.heading}>
       {columns.map(({ title, unit }, index) => (
         <ThemedText
-          key={title}
+          key={index}
           variant="small"
           color={isOnHeader ? 'headerSecondaryText' : 'secondaryText'}
           maxFontSizeMultiplier={1.2}
@@ -145,6 +150,7 @@ const useStyles = createStyleHook(colors => ({
     borderTopColor: colors.accentTint,
     backgroundColor: colors.accentTint,
   },
-  firstCell: { flex: 0.8 },
+  firstCell: { flex: 0.7 },
   cell: { flex: 1, textAlign: 'right' },
+  denseCell: { fontSize: 14 },
 }));

@@ -5,19 +5,20 @@ import { Icon } from '../../../shared/components/Icon';
 import { Panel } from '../../../shared/components/Panel';
 import { ThemedText } from '../../../shared/components/ThemedText';
 import { TouchTarget } from '../../../shared/components/TouchTarget';
-import { NO_VALUE } from '../../../shared/formatting/Figure';
 import { useNumberFormat } from '../../../shared/formatting/useNumberFormat';
 import { RADIUS, SPACING } from '../../../shared/theme/metrics';
 import { createStyleHook } from '../../../shared/theme/theme';
 import type { CalculatorViewModel } from '../viewmodels/CalculatorViewModel';
+import { createFormulaCard } from '../viewmodels/formulaCard';
 
-type Props = Pick<CalculatorViewModel, 'getFormula'>;
+type Props = Pick<CalculatorViewModel, 'getFormula' | 'getReport'>;
 
-function FormulaContent({ getFormula }: Props): ReactElement {
+function FormulaContent({ getFormula, getReport }: Props): ReactElement {
   const styles = useStyles();
-  const { formatTrimmed } = useNumberFormat();
-  const { steps, assumptions } = getFormula(value =>
-    typeof value === 'number' ? formatTrimmed(value) : NO_VALUE,
+  const { steps, assumptions } = createFormulaCard(
+    getFormula,
+    getReport(),
+    useNumberFormat(),
   );
   return (
     <>
@@ -39,7 +40,7 @@ function FormulaContent({ getFormula }: Props): ReactElement {
   );
 }
 
-export function FormulaPanel({ getFormula }: Props): ReactElement {
+export function FormulaPanel(props: Props): ReactElement {
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
   return (
@@ -60,7 +61,7 @@ export function FormulaPanel({ getFormula }: Props): ReactElement {
         </ThemedText>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />
       </TouchTarget>
-      {isExpanded && <FormulaContent getFormula={getFormula} />}
+      {isExpanded && <FormulaContent {...props} />}
     </Panel>
   );
 }

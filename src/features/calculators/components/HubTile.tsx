@@ -6,6 +6,7 @@ import { ThemedText } from '../../../shared/components/ThemedText';
 import { TouchTarget } from '../../../shared/components/TouchTarget';
 import { describeFigure } from '../../../shared/formatting/Figure';
 import { RADIUS, SPACING } from '../../../shared/theme/metrics';
+import type { ColorName } from '../../../shared/theme/theme';
 import { createStyleHook } from '../../../shared/theme/theme';
 import type { HubItem } from '../viewmodels/useHubViewModel';
 
@@ -16,12 +17,14 @@ export function HubTile({ item, isWide, onPress }: Props): ReactElement {
   const styles = useStyles();
   const { title, icon, description, summary } = item;
   const alert = summary?.alert?.title;
+  const warning =
+    summary?.badge?.tone === 'warning' ? summary.badge.label : undefined;
   const figure = summary && summary.main.text !== null ? summary.main : null;
   const status = alert ?? (figure ? describeFigure(figure) : description);
 
   return (
     <TouchTarget
-      aria-label={`${title}. ${status}`}
+      aria-label={[title, status, warning].filter(Boolean).join('. ')}
       onPress={onPress}
       style={[styles.tile, isWide ? styles.wide : styles.narrow]}
     >
@@ -36,7 +39,13 @@ export function HubTile({ item, isWide, onPress }: Props): ReactElement {
               <Caption text={` ${figure.unit}`} />
             </ThemedText>
           )}
-          {figure && !isWide && <Caption text={figure.label} />}
+          {figure &&
+            !isWide &&
+            (warning ? (
+              <Caption text={warning} color="warningText" />
+            ) : (
+              <Caption text={figure.label} />
+            ))}
           {!figure && (
             <ThemedText
               variant="caption"
@@ -54,9 +63,14 @@ export function HubTile({ item, isWide, onPress }: Props): ReactElement {
   );
 }
 
-function Caption({ text }: { text: string }): ReactElement {
+type CaptionProps = { text: string; color?: ColorName };
+
+function Caption({
+  text,
+  color = 'secondaryText',
+}: CaptionProps): ReactElement {
   return (
-    <ThemedText variant="caption" color="secondaryText">
+    <ThemedText variant="caption" color={color}>
       {text}
     </ThemedText>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useState } from 'react';
-import { nameSchema } from '../../../domain/bonus/names';
+import { nameSchema } from '../../../domain/names';
 import { ActionButton } from '../../../shared/components/ActionButton';
 import { SaveFailureNotice } from '../../../shared/components/SaveFailureNotice';
 import { findTextError } from '../../../shared/fields/findTextError';

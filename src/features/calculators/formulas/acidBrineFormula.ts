@@ -3,11 +3,11 @@ import type { FormatTerm, Formula } from './Formula';
 
 export function describeAcidBrineFormula(
   { acid, brine, blend }: AcidBrineResults,
-  term: FormatTerm,
+  formatTerm: FormatTerm,
 ): Formula {
-  const acidVolume = term(acid?.volumeBbl);
-  const brineVolume = term(brine?.volumeBbl);
-  const blendVolume = term(blend?.volumeBbl);
+  const acidVolume = formatTerm(acid?.volumeBbl);
+  const brineVolume = formatTerm(brine?.volumeBbl);
+  const blendVolume = formatTerm(blend?.volumeBbl);
   return {
     steps: [
       {
@@ -16,11 +16,11 @@ export function describeAcidBrineFormula(
       },
       {
         equation: 'Blend SG = (acid bbl × SG + brine bbl × SG) ÷ blend volume',
-        substitution: `(${acidVolume} × ${term(acid?.sg)} + ${brineVolume} × ${term(brine?.sg)}) ÷ ${blendVolume} = ${term(blend?.sg)}`,
+        substitution: `(${acidVolume} × ${formatTerm(acid?.sg)} + ${brineVolume} × ${formatTerm(brine?.sg)}) ÷ ${blendVolume} = ${formatTerm(blend?.sg)}`,
       },
       {
         equation: 'Density = 8.33 × SG',
-        substitution: `8.33 × ${term(blend?.sg)} = ${term(blend?.densityPpg)} ppg`,
+        substitution: `8.33 × ${formatTerm(blend?.sg)} = ${formatTerm(blend?.densityPpg)} ppg`,
       },
     ],
     assumptions: [

@@ -3,23 +3,23 @@ import { describeCleanRate, describeSandRate } from './commonSteps';
 import type { FormatTerm, Formula } from './Formula';
 
 export function describeAugerFormula(
-  { readings, rateBasis, augerCount, required }: AugerResults,
-  term: FormatTerm,
+  { readings, rateBasis, augerCount, demand, required }: AugerResults,
+  formatTerm: FormatTerm,
 ): Formula {
   const terms = {
     slurryRateBpm: readings.slurryRate.value,
     concentrationPpa: readings.target.value,
     proppantSg: readings.proppantSg.value,
-    cleanRateBpm: required && required.cleanRateBpm,
-    sandRateLbPerMin: required && required.sandRateLbPerMin,
+    cleanRateBpm: demand && demand.cleanRateBpm,
+    sandRateLbPerMin: demand && demand.sandRateLbPerMin,
   };
   return {
     steps: [
-      ...(rateBasis === 'slurry' ? describeCleanRate(terms, term) : []),
-      describeSandRate(terms, term),
+      ...(rateBasis === 'slurry' ? describeCleanRate(terms, formatTerm) : []),
+      describeSandRate(terms, formatTerm),
       {
         equation: 'Speed of each auger = sand rate ÷ (output × augers running)',
-        substitution: `${term(terms.sandRateLbPerMin)} ÷ (${term(readings.output.value)} × ${augerCount}) = ${term(required?.rpmPerAuger)} RPM`,
+        substitution: `${formatTerm(terms.sandRateLbPerMin)} ÷ (${formatTerm(readings.output.value)} × ${augerCount}) = ${formatTerm(required?.rpmPerAuger)} RPM`,
       },
     ],
     assumptions: [

@@ -4,67 +4,67 @@ import type { FormatTerm, Formula, FormulaStep } from './Formula';
 
 function describeRecipe(
   results: BrineResults,
-  term: FormatTerm,
+  formatTerm: FormatTerm,
 ): FormulaStep[] {
   const { brine, startingBrine, readings } = results;
   const volumeBbl = readings.finalVolume.value;
-  const mass = term(
+  const mass = formatTerm(
     brine && volumeBbl !== null
       ? calculateFluidMassLb(volumeBbl, brine.sg)
       : null,
   );
-  const target = term(brine?.weightPercent);
-  const start = term(startingBrine?.weightPercent ?? 0);
-  const startSg = term(startingBrine?.sg ?? 1);
+  const target = formatTerm(brine?.weightPercent);
+  const start = formatTerm(startingBrine?.weightPercent ?? 0);
+  const startSg = formatTerm(startingBrine?.sg ?? 1);
   const massStep = {
     equation: 'Final mass = 350 × SG × volume',
-    substitution: `350 × ${term(brine?.sg)} × ${term(volumeBbl)} = ${mass} lb`,
+    substitution: `350 × ${formatTerm(brine?.sg)} × ${formatTerm(volumeBbl)} = ${mass} lb`,
   };
   if (results.recipeStatus === 'cutback') {
     return [
       massStep,
       {
         equation: 'Starting brine = mass × target ÷ start ÷ (350 × its SG)',
-        substitution: `${mass} × ${target} ÷ ${start} ÷ (350 × ${startSg}) = ${term(results.startingBrineBbl)} bbl`,
+        substitution: `${mass} × ${target} ÷ ${start} ÷ (350 × ${startSg}) = ${formatTerm(results.startingBrineBbl)} bbl`,
       },
       {
         equation: 'Fresh water = mass × (1 − target ÷ start) ÷ 350',
-        substitution: `${mass} × (1 − ${target} ÷ ${start}) ÷ 350 = ${term(results.freshWaterBbl)} bbl`,
+        substitution: `${mass} × (1 − ${target} ÷ ${start}) ÷ 350 = ${formatTerm(results.freshWaterBbl)} bbl`,
       },
     ];
   }
-  const salt = term(
+  const salt = formatTerm(
     results.recipeStatus === 'alreadyAtTarget' ? 0 : results.productLb,
   );
   return [
     massStep,
     {
       equation: 'Salt = mass × (target − start) ÷ (purity − start)',
-      substitution: `${mass} × (${target} − ${start}) ÷ (${term(readings.purity.value)} − ${start}) = ${salt} lb`,
+      substitution: `${mass} × (${target} − ${start}) ÷ (${formatTerm(readings.purity.value)} − ${start}) = ${salt} lb`,
     },
     {
       equation: 'Starting fluid = (mass − salt) ÷ (350 × its SG)',
-      substitution: `(${mass} − ${salt}) ÷ (350 × ${startSg}) = ${term(results.startingBrineBbl ?? results.freshWaterBbl)} bbl`,
+      substitution: `(${mass} − ${salt}) ÷ (350 × ${startSg}) = ${formatTerm(results.startingBrineBbl ?? results.freshWaterBbl)} bbl`,
     },
   ];
 }
 
 export function describeBrineFormula(
   results: BrineResults,
-  term: FormatTerm,
+  formatTerm: FormatTerm,
 ): Formula {
   const { brine } = results;
   return {
     steps: [
       {
         equation: 'Density = 8.33 × SG from the table',
-        substitution: `8.33 × ${term(brine?.sg)} = ${term(brine?.densityPpg)} ppg`,
+        substitution: `8.33 × ${formatTerm(brine?.sg)} = ${formatTerm(brine?.densityPpg)} ppg`,
       },
       {
         equation: 'Pure salt per barrel = 350 × SG × wt% ÷ 100',
-        substitution: `350 × ${term(brine?.sg)} × ${term(brine?.weightPercent)} ÷ 100 = ${term(brine?.saltLbPerBbl)} lb/bbl`,
+        substitution: `350 × ${formatTerm(brine?.sg)} × ${formatTerm(brine?.weightPercent)} ÷ 100 = ${formatTerm(brine?.saltLbPerBbl)} lb/bbl`,
       },
-      ...describeRecipe(results, term),
+      ...describeRecipe(results, formatTerm),
     ],
     assumptions: [
       'Densities and solubility limits are for about 68 °F (20 °C). Colder brine holds less salt.',

@@ -6,7 +6,7 @@ import type { FormatTerm, Formula } from './Formula';
 
 export function describeCleanRateFormula(
   { readings, cleanRateBpm, sandRateLbPerMin, chemicals }: CleanRateResults,
-  term: FormatTerm,
+  formatTerm: FormatTerm,
 ): Formula {
   const terms = {
     slurryRateBpm: readings.slurryRate.value,
@@ -21,13 +21,13 @@ export function describeCleanRateFormula(
     const rateSymbol = UNITS[form.rate.imperial].symbol;
     return {
       equation: `${getChemicalName(chemical, index)} = ${loadingSymbol} × clean rate × 42 ÷ 1000`,
-      substitution: `${term(loading)} × ${term(cleanRateBpm)} × 42 ÷ 1000 = ${term(rate)} ${rateSymbol}`,
+      substitution: `${formatTerm(loading)} × ${formatTerm(cleanRateBpm)} × 42 ÷ 1000 = ${formatTerm(rate)} ${rateSymbol}`,
     };
   });
   return {
     steps: [
-      ...describeCleanRate(terms, term),
-      describeSandRate(terms, term),
+      ...describeCleanRate(terms, formatTerm),
+      describeSandRate(terms, formatTerm),
       ...chemicalSteps,
     ],
     assumptions: [

@@ -3,18 +3,18 @@ import type { FormatTerm, FormulaStep } from './Formula';
 
 export function formatVolumeFactor(
   proppantSg: number | null,
-  term: FormatTerm,
+  formatTerm: FormatTerm,
 ): string {
-  return term(proppantSg && calculateAbsoluteVolumeFactor(proppantSg));
+  return formatTerm(proppantSg && calculateAbsoluteVolumeFactor(proppantSg));
 }
 
 export function describeVolumeFactor(
   proppantSg: number | null,
-  term: FormatTerm,
+  formatTerm: FormatTerm,
 ): FormulaStep {
   return {
     equation: 'Absolute volume factor (AVF) = 1 ÷ (8.33 × proppant SG)',
-    substitution: `1 ÷ (8.33 × ${term(proppantSg)}) = ${formatVolumeFactor(proppantSg, term)} gal/lb`,
+    substitution: `1 ÷ (8.33 × ${formatTerm(proppantSg)}) = ${formatVolumeFactor(proppantSg, formatTerm)} gal/lb`,
   };
 }
 
@@ -25,13 +25,13 @@ type CleanRateTerms = Record<
 
 export function describeCleanRate(
   { slurryRateBpm, concentrationPpa, proppantSg, cleanRateBpm }: CleanRateTerms,
-  term: FormatTerm,
+  formatTerm: FormatTerm,
 ): FormulaStep[] {
   return [
-    describeVolumeFactor(proppantSg, term),
+    describeVolumeFactor(proppantSg, formatTerm),
     {
       equation: 'Clean rate = slurry rate ÷ (1 + ppa × AVF)',
-      substitution: `${term(slurryRateBpm)} ÷ (1 + ${term(concentrationPpa)} × ${formatVolumeFactor(proppantSg, term)}) = ${term(cleanRateBpm)} BPM`,
+      substitution: `${formatTerm(slurryRateBpm)} ÷ (1 + ${formatTerm(concentrationPpa)} × ${formatVolumeFactor(proppantSg, formatTerm)}) = ${formatTerm(cleanRateBpm)} BPM`,
     },
   ];
 }
@@ -43,10 +43,10 @@ type SandRateTerms = Record<
 
 export function describeSandRate(
   { concentrationPpa, cleanRateBpm, sandRateLbPerMin }: SandRateTerms,
-  term: FormatTerm,
+  formatTerm: FormatTerm,
 ): FormulaStep {
   return {
     equation: 'Sand rate = ppa × clean rate × 42',
-    substitution: `${term(concentrationPpa)} × ${term(cleanRateBpm)} × 42 = ${term(sandRateLbPerMin)} lb/min`,
+    substitution: `${formatTerm(concentrationPpa)} × ${formatTerm(cleanRateBpm)} × 42 = ${formatTerm(sandRateLbPerMin)} lb/min`,
   };
 }

@@ -5,17 +5,21 @@ import type { FormatTerm, Formula } from './Formula';
 
 export function describeConverterFormula(
   { groupId, entry, value }: ConverterResults,
-  term: FormatTerm,
+  formatTerm: FormatTerm,
 ): Formula {
   const fromUnit = entry.displayUnit;
   const toUnit = getCounterpartUnit(groupId, fromUnit);
   const offset = convertUnit(0, fromUnit, toUnit);
   const factor = convertUnit(1, fromUnit, toUnit) - offset;
   const offsetText =
-    offset === 0 ? '' : ` ${offset > 0 ? '+' : '−'} ${term(Math.abs(offset))}`;
-  const operation = `× ${term(factor)}${offsetText}`;
+    offset === 0
+      ? ''
+      : ` ${offset > 0 ? '+' : '−'} ${formatTerm(Math.abs(offset))}`;
+  const operation = `× ${formatTerm(factor)}${offsetText}`;
   const formatIn = (unit: typeof fromUnit): string =>
-    term(value === null ? null : convertUnit(value, entry.typedUnit, unit));
+    formatTerm(
+      value === null ? null : convertUnit(value, entry.typedUnit, unit),
+    );
   return {
     steps: [
       {

@@ -5,43 +5,45 @@ import type { FormatTerm, Formula, FormulaStep } from './Formula';
 
 function describeProppantLeft(
   { readings, wellboreVolumeBbl, proppantLb }: ScreenoutResults,
-  term: FormatTerm,
+  formatTerm: FormatTerm,
 ): FormulaStep[] {
   const proppantSg = readings.proppantSg.value;
-  const ppa = term(readings.concentration.value);
+  const ppa = formatTerm(readings.concentration.value);
   return [
-    describeVolumeFactor(proppantSg, term),
+    describeVolumeFactor(proppantSg, formatTerm),
     {
       equation:
         'Proppant left = (wellbore − flush) × 42 × ppa ÷ (1 + ppa × AVF), at least 0',
-      substitution: `(${term(wellboreVolumeBbl)} − ${term(readings.flushVolume.value)}) × 42 × ${ppa} ÷ (1 + ${ppa} × ${formatVolumeFactor(proppantSg, term)}) = ${term(proppantLb)} lb`,
+      substitution: `(${formatTerm(wellboreVolumeBbl)} − ${formatTerm(readings.flushVolume.value)}) × 42 × ${ppa} ÷ (1 + ${ppa} × ${formatVolumeFactor(proppantSg, formatTerm)}) = ${formatTerm(proppantLb)} lb`,
     },
   ];
 }
 
 export function describeScreenoutFormula(
   results: ScreenoutResults,
-  term: FormatTerm,
+  formatTerm: FormatTerm,
 ): Formula {
   const { readings, isHorizontal, tag } = results;
   const casingIdIn = readings.casingId.value;
-  const capacity = term(casingIdIn && calculateCasingCapacity(casingIdIn));
-  const volume = term(results.settledVolumeFt3);
-  const height = term(results.fillHeightFt);
+  const capacity = formatTerm(
+    casingIdIn && calculateCasingCapacity(casingIdIn),
+  );
+  const volume = formatTerm(results.settledVolumeFt3);
+  const height = formatTerm(results.fillHeightFt);
   const shallowestTagStep = {
     equation: 'Shallowest tag = heel depth − fill height, at least 0',
-    substitution: `${term(readings.heelDepth.value)} − ${height} = ${term(tag?.shallowestTagFt)} ft`,
+    substitution: `${formatTerm(readings.heelDepth.value)} − ${height} = ${formatTerm(tag?.shallowestTagFt)} ft`,
   };
   return {
     steps: [
-      ...(results.usesFlush ? describeProppantLeft(results, term) : []),
+      ...(results.usesFlush ? describeProppantLeft(results, formatTerm) : []),
       {
         equation: 'Capacity = 0.005454 × ID²',
-        substitution: `0.005454 × ${term(casingIdIn)}² = ${capacity} ft³/ft`,
+        substitution: `0.005454 × ${formatTerm(casingIdIn)}² = ${capacity} ft³/ft`,
       },
       {
         equation: 'Settled volume = proppant ÷ bulk density',
-        substitution: `${term(results.proppantLb)} ÷ ${term(readings.bulkDensity.value)} = ${volume} ft³`,
+        substitution: `${formatTerm(results.proppantLb)} ÷ ${formatTerm(readings.bulkDensity.value)} = ${volume} ft³`,
       },
       {
         equation: 'Fill height = volume ÷ capacity',
@@ -50,7 +52,7 @@ export function describeScreenoutFormula(
       ...(isHorizontal ? [shallowestTagStep] : []),
       {
         equation: `${isHorizontal ? 'Deepest tag' : 'Tag depth'} = bottom depth − fill height`,
-        substitution: `${term(readings.bottomDepth.value)} − ${height} = ${term(tag?.deepestTagFt)} ft`,
+        substitution: `${formatTerm(readings.bottomDepth.value)} − ${height} = ${formatTerm(tag?.deepestTagFt)} ft`,
       },
     ],
     assumptions: [

@@ -4,23 +4,23 @@ import type { FormatTerm, Formula } from './Formula';
 
 export function describeSlurryFormula(
   { readings, densityPpg, column, isRise }: SlurryResults,
-  term: FormatTerm,
+  formatTerm: FormatTerm,
 ): Formula {
   const proppantSg = readings.proppantSg.value;
-  const ppa = term(readings.concentration.value);
-  const slurryPsi = term(column?.hydrostaticPsi);
-  const cleanPsi = term(column?.cleanHydrostaticPsi);
-  const changePsi = term(column?.surfacePressureChange.magnitudePsi);
+  const ppa = formatTerm(readings.concentration.value);
+  const slurryPsi = formatTerm(column?.hydrostaticPsi);
+  const cleanPsi = formatTerm(column?.cleanHydrostaticPsi);
+  const changePsi = formatTerm(column?.surfacePressureChange.magnitudePsi);
   return {
     steps: [
-      describeVolumeFactor(proppantSg, term),
+      describeVolumeFactor(proppantSg, formatTerm),
       {
         equation: 'Slurry density = (8.33 × fluid SG + ppa) ÷ (1 + ppa × AVF)',
-        substitution: `(8.33 × ${term(readings.fluidSg.value)} + ${ppa}) ÷ (1 + ${ppa} × ${formatVolumeFactor(proppantSg, term)}) = ${term(densityPpg)} ppg`,
+        substitution: `(8.33 × ${formatTerm(readings.fluidSg.value)} + ${ppa}) ÷ (1 + ${ppa} × ${formatVolumeFactor(proppantSg, formatTerm)}) = ${formatTerm(densityPpg)} ppg`,
       },
       {
         equation: 'Hydrostatic = 0.052 × density × TVD',
-        substitution: `0.052 × ${term(densityPpg)} × ${term(readings.tvd.value)} = ${slurryPsi} psi`,
+        substitution: `0.052 × ${formatTerm(densityPpg)} × ${formatTerm(readings.tvd.value)} = ${slurryPsi} psi`,
       },
       isRise
         ? {

@@ -15,6 +15,7 @@ import type { FieldReading } from '../../../domain/fields/numericEntry';
 import { withDefault } from '../../../domain/fields/numericEntry';
 import type { Salt } from '../../../domain/reference/salts';
 import { QUANTITIES } from '../../../domain/units/quantities';
+import type { Badge } from '../../../shared/components/StatusBadge';
 import type { ResultFormat } from '../../../shared/formatting/resultFormat';
 import type { Summary } from '../../../shared/layout/Summary';
 import type { AcidBrineInputs } from '../inputs/acidBrineInputs';
@@ -30,8 +31,20 @@ export type AcidBrineResults = {
   acid: Fluid | null;
   /** With the extra salt dissolved in it. */
   brine: Fluid | null;
+  /** Known before the SGs are, unless there is extra salt. */
+  blendVolumeBbl: number | null;
   blend: Blend | null;
   dropOut: SaltDropOut | null;
+};
+
+const DROP_OUT_BADGES: Record<SaltDropOut['status'], Badge | undefined> = {
+  likely: { label: 'Salt drop-out', tone: 'warning', icon: 'alert-triangle' },
+  notChecked: {
+    label: 'Salt not checked',
+    tone: 'warning',
+    icon: 'help-circle',
+  },
+  unlikely: undefined,
 };
 
 function readFluid(volume: FieldReading, sg: FieldReading): Fluid | null {
@@ -53,19 +66,34 @@ export function evaluateAcidBrine(inputs: AcidBrineInputs): AcidBrineResults {
       : null;
   const brine = dissolved?.status === 'ok' ? dissolved.brine : null;
 
+  const acidVolumeBbl = readings.acidVolume.value;
+  const brineVolumeBbl =
+    extraSaltLb === 0 ? readings.brineVolume.value : (brine?.volumeBbl ?? null);
+
   return {
     salt,
     readings,
     extraSaltStatus: dissolved?.status ?? null,
     acid,
     brine,
+    blendVolumeBbl:
+      acidVolumeBbl === null || brineVolumeBbl === null
+        ? null
+        : acidVolumeBbl + brineVolumeBbl,
     blend: acid && brine && calculateBlend({ acid, brine }),
     dropOut: acid && brine && checkSaltDropOut({ salt, acid, brine }),
   };
 }
 
 export function summarizeAcidBrine(
-  { salt, readings, extraSaltStatus, blend, dropOut }: AcidBrineResults,
+  {
+    salt,
+    readings,
+    extraSaltStatus,
+    blendVolumeBbl,
+    blend,
+    dropOut,
+  }: AcidBrineResults,
   format: ResultFormat,
 ): Summary {
   const { fluidDensity, unitless, volume } = QUANTITIES;
@@ -76,7 +104,7 @@ export function summarizeAcidBrine(
       fluidDensity,
     ),
     details: [
-      format.createFigure('Blend volume', blend && blend.volumeBbl, volume),
+      format.createFigure('Blend volume', blendVolumeBbl, volume),
       format.createFigure('Blend SG', blend && blend.sg, unitless, 4),
     ],
     hint:
@@ -87,10 +115,7 @@ export function summarizeAcidBrine(
         'brineSg',
         'extraSalt',
       ]) ?? 'Check Extra salt',
-    badge:
-      dropOut?.status === 'likely'
-        ? { label: 'Salt drop-out', tone: 'warning', icon: 'alert-triangle' }
-        : undefined,
+    badge: dropOut ? DROP_OUT_BADGES[dropOut.status] : undefined,
     alert:
       extraSaltStatus === 'overSolubility'
         ? {

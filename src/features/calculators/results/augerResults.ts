@@ -3,12 +3,14 @@ import type {
   AugerSpeed,
   BlenderRate,
   DeliveredConcentration,
+  SandDemand,
   TargetDeviation,
 } from '../../../domain/calculators/auger';
 import {
   calculateDeliveredConcentration,
   calculateRequiredSpeed,
   calculateRpmCorrection,
+  calculateSandDemand,
   calculateTargetDeviation,
 } from '../../../domain/calculators/auger';
 import type { Readings } from '../../../domain/fields/fieldGroup';
@@ -28,6 +30,7 @@ export type AugerResults = {
   rateBasis: AugerInputs['rateBasis'];
   augerCount: number;
   setup: AugerSetup | null;
+  demand: SandDemand | null;
   required: AugerSpeed | null;
   deliveredStatus: DeliveredConcentration['status'] | null;
   deliveredPpa: number | null;
@@ -78,6 +81,10 @@ export function evaluateAuger(inputs: AugerInputs): AugerResults {
     rateBasis,
     augerCount,
     setup,
+    demand:
+      rate && targetPpa !== null
+        ? calculateSandDemand({ targetPpa, rate })
+        : null,
     required,
     deliveredStatus: delivered?.status ?? null,
     deliveredPpa,
@@ -126,7 +133,7 @@ export function summarizeAuger(
   results: AugerResults,
   format: ResultFormat,
 ): Summary {
-  const { readings, augerCount, required, deviation } = results;
+  const { readings, augerCount, demand, required, deviation } = results;
   const { concentration, massRate, speed } = QUANTITIES;
   const hasOneAuger = augerCount === 1;
   return {
@@ -138,7 +145,7 @@ export function summarizeAuger(
     details: [
       format.createFigure(
         hasOneAuger ? 'Sand rate' : 'Total sand rate',
-        required && required.sandRateLbPerMin,
+        demand && demand.sandRateLbPerMin,
         massRate,
       ),
       format.createFigure('Delivered', results.deliveredPpa, concentration),

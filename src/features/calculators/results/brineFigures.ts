@@ -23,10 +23,10 @@ function createMainFigure(results: BrineResults, format: ResultFormat): Figure {
   const purity = results.readings.purity.value ?? 100;
   const grade =
     purity < 100 ? `${format.numberFormat.formatTrimmed(purity)}% ` : '';
-  const action = results.startingBrine ? ' to add' : '';
+  const basisPrefix = results.startingBrine ? 'to add per final' : 'per';
   const basis = format.getUnit(saltPerVolume) === 'lbPerBbl' ? 'barrel' : 'm³';
   return format.createFigure(
-    `${grade}${getSaltLabel(results.salt)}${action} per ${basis}`,
+    `${grade}${getSaltLabel(results.salt)} ${basisPrefix} ${basis}`,
     recipeStatus === 'alreadyAtTarget' ? 0 : productLbPerBbl,
     saltPerVolume,
   );

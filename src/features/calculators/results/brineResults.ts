@@ -35,6 +35,22 @@ function getBrine(result: BrineResult | null): Brine | null {
   return result?.status === 'ok' ? result.brine : null;
 }
 
+/** For one barrel, so that it is known before the volume is. */
+function findRecipePerBarrel(
+  targetBrine: Brine,
+  startingBrine: Brine | null,
+  purityPercent: number | null,
+): BrineRecipe | null {
+  const recipe = calculateBrineRecipe({
+    targetBrine,
+    startingBrine,
+    finalVolumeBbl: 1,
+    purityPercent: purityPercent ?? 100,
+  });
+  // Only a recipe that adds salt depends on its purity.
+  return purityPercent === null && 'productLb' in recipe ? null : recipe;
+}
+
 export function evaluateBrine(inputs: BrineInputs): BrineResults {
   const { salt, target, hasStartingBrine } = inputs;
   const readings = {
@@ -55,24 +71,21 @@ export function evaluateBrine(inputs: BrineInputs): BrineResults {
   const startingBrine = getBrine(startingResult);
   const isFreshMix = !hasStartingBrine || startingDensity.status === 'empty';
 
-  // The recipe is for one barrel, so that it is known before the volume is.
   const recipe =
-    brine && purity.value !== null && (isFreshMix || startingBrine)
-      ? calculateBrineRecipe({
-          targetBrine: brine,
-          startingBrine,
-          finalVolumeBbl: 1,
-          purityPercent: purity.value,
-        })
+    brine && (isFreshMix || startingBrine)
+      ? findRecipePerBarrel(brine, startingBrine, purity.value)
       : null;
-  const perBarrel: Partial<
-    Record<'productLb' | 'freshWaterBbl' | 'startingBrineBbl', number>
-  > & { status?: BrineRecipe['status'] } = recipe ?? {};
-  const scaleToVolume = (amount: number | undefined): number | null =>
-    amount === undefined || finalVolume.value === null
+  const productLbPerBbl =
+    recipe && 'productLb' in recipe ? recipe.productLb : null;
+  const waterBblPerBbl =
+    recipe && 'freshWaterBbl' in recipe ? recipe.freshWaterBbl : null;
+  const brineBblPerBbl =
+    recipe && 'startingBrineBbl' in recipe ? recipe.startingBrineBbl : null;
+  const scaleToVolume = (amount: number | null): number | null =>
+    amount === null || finalVolume.value === null
       ? null
       : amount * finalVolume.value;
-  const productLb = scaleToVolume(perBarrel.productLb);
+  const productLb = scaleToVolume(productLbPerBbl);
 
   return {
     salt,
@@ -81,14 +94,14 @@ export function evaluateBrine(inputs: BrineInputs): BrineResults {
     startingStatus: startingResult?.status ?? null,
     brine,
     startingBrine,
-    recipeStatus: perBarrel.status ?? null,
-    productLbPerBbl: perBarrel.productLb ?? null,
+    recipeStatus: recipe?.status ?? null,
+    productLbPerBbl,
     productLb,
     sackCount:
       productLb === null || sackSize.value === null
         ? null
         : calculateSackCount({ productLb, sackSizeLb: sackSize.value }),
-    freshWaterBbl: scaleToVolume(perBarrel.freshWaterBbl),
-    startingBrineBbl: scaleToVolume(perBarrel.startingBrineBbl),
+    freshWaterBbl: scaleToVolume(waterBblPerBbl),
+    startingBrineBbl: scaleToVolume(brineBblPerBbl),
   };
 }

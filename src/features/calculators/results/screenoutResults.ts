@@ -1,3 +1,4 @@
+import type { TagRange } from '../../../domain/calculators/screenout';
 import {
   calculateFillHeight,
   calculateProppantLeft,
@@ -61,31 +62,25 @@ function findTag(
   readings: ScreenoutReadings,
   isHorizontal: boolean,
   fillHeightFt: number | null,
-): Pick<ScreenoutResults, 'tag' | 'fillReachesSurface'> {
+): TagRange | null {
   const bottomDepthFt = readings.bottomDepth.value;
   const heelDepthFt = readings.heelDepth.value;
   if (bottomDepthFt === null || fillHeightFt === null) {
-    return { tag: null, fillReachesSurface: false };
+    return null;
   }
-  const depth = calculateTagDepth({ bottomDepthFt, fillHeightFt });
-  if (depth.status === 'fillReachesSurface') {
-    return { tag: null, fillReachesSurface: true };
-  }
-  if (!isHorizontal) {
-    const { tagDepthFt } = depth;
-    return {
-      tag: { shallowestTagFt: tagDepthFt, deepestTagFt: tagDepthFt },
-      fillReachesSurface: false,
-    };
-  }
-  const range =
-    heelDepthFt === null
+  if (isHorizontal) {
+    return heelDepthFt === null
       ? null
       : calculateTagRange({ bottomDepthFt, heelDepthFt, fillHeightFt });
-  return {
-    tag: range?.status === 'ok' ? range : null,
-    fillReachesSurface: false,
-  };
+  }
+  const depth = calculateTagDepth({ bottomDepthFt, fillHeightFt });
+  return depth.status === 'ok'
+    ? {
+        status: 'ok',
+        shallowestTagFt: depth.tagDepthFt,
+        deepestTagFt: depth.tagDepthFt,
+      }
+    : depth;
 }
 
 export function evaluateScreenout(inputs: ScreenoutInputs): ScreenoutResults {
@@ -113,6 +108,7 @@ export function evaluateScreenout(inputs: ScreenoutInputs): ScreenoutResults {
     settledVolumeFt3 === null || casingIdIn === null
       ? null
       : calculateFillHeight({ settledVolumeFt3, casingIdIn });
+  const tag = findTag(readings, isHorizontal, fillHeightFt);
 
   return {
     readings,
@@ -126,7 +122,8 @@ export function evaluateScreenout(inputs: ScreenoutInputs): ScreenoutResults {
     proppantLb,
     settledVolumeFt3,
     fillHeightFt,
-    ...findTag(readings, isHorizontal, fillHeightFt),
+    fillReachesSurface: tag?.status === 'fillReachesSurface',
+    tag: tag?.status === 'ok' ? tag : null,
   };
 }
 

@@ -1,26 +1,19 @@
 import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { countSteps, getValueAtStep } from '../../../domain/fields/stepScale';
+import { LinkButton } from '../../../shared/components/LinkButton';
 import { Panel } from '../../../shared/components/Panel';
-import { SegmentedControl } from '../../../shared/components/SegmentedControl';
 import { ThemedText } from '../../../shared/components/ThemedText';
 import { NumberField } from '../../../shared/fields/NumberField';
 import { SliderField } from '../../../shared/fields/SliderField';
 import { Stepper } from '../../../shared/fields/Stepper';
+import { SPACING } from '../../../shared/theme/metrics';
 import { CalculatorLayout } from '../components/CalculatorLayout';
 import { DataTable } from '../components/DataTable';
 import { DeviationMeter } from '../components/DeviationMeter';
 import { AUGER_CALCULATOR, AUGER_COUNT_SCALE } from '../inputs/augerInputs';
 import { getAugerScale } from '../inputs/augerScales';
 import { useAugerViewModel } from '../viewmodels/useAugerViewModel';
-
-const RATE_BASES = [
-  { value: 'clean', label: 'Clean', accessibilityLabel: 'Enter a clean rate' },
-  {
-    value: 'slurry',
-    label: 'Slurry',
-    accessibilityLabel: 'Enter a slurry rate',
-  },
-] as const;
 
 function AugerSlider(
   props: Omit<ComponentProps<typeof SliderField>, 'scale'>,
@@ -33,13 +26,34 @@ function AugerSlider(
 export function AugerScreen(): ReactElement {
   const viewModel = useAugerViewModel();
   const { fields, rateBasis, augerCount, deviation, rampTable } = viewModel;
+  const rateField =
+    rateBasis === 'clean' ? fields.cleanRate : fields.slurryRate;
+  const otherBasis = rateBasis === 'clean' ? 'slurry' : 'clean';
   return (
     <CalculatorLayout calculator={AUGER_CALCULATOR} viewModel={viewModel}>
       <Panel>
         <AugerSlider {...fields.target} />
-        {rateBasis === 'clean' && <AugerSlider {...fields.cleanRate} />}
-        {rateBasis === 'slurry' && <AugerSlider {...fields.slurryRate} />}
+        <View>
+          <View style={styles.rateHeading}>
+            <ThemedText variant="label" color="secondaryText">
+              {rateField.definition.label}
+            </ThemedText>
+            <LinkButton
+              label={`Use ${otherBasis} rate`}
+              icon="repeat"
+              onPress={() => viewModel.setRateBasis(otherBasis)}
+            />
+          </View>
+          <AugerSlider {...rateField} labelPosition="none" />
+        </View>
+        {rateBasis === 'slurry' && <NumberField {...fields.proppantSg} />}
         <AugerSlider {...fields.output} />
+        <Stepper
+          label="Augers running"
+          value={augerCount}
+          scale={AUGER_COUNT_SCALE}
+          onChange={viewModel.setAugerCount}
+        />
       </Panel>
       <Panel
         title={augerCount === 1 ? 'Check the speed' : 'Check each auger'}
@@ -60,22 +74,6 @@ export function AugerScreen(): ReactElement {
         />
         {deviation && <DeviationMeter {...deviation} />}
       </Panel>
-      <Panel title="Blender" icon="sliders">
-        <Stepper
-          label="Augers running"
-          value={augerCount}
-          scale={AUGER_COUNT_SCALE}
-          onChange={viewModel.setAugerCount}
-        />
-        <SegmentedControl
-          label="Rate is entered as"
-          showsLabel
-          segments={RATE_BASES}
-          value={rateBasis}
-          onChange={viewModel.setRateBasis}
-        />
-        {rateBasis === 'slurry' && <NumberField {...fields.proppantSg} />}
-      </Panel>
       {rampTable && (
         <Panel title="Ramp" icon="trending-up">
           <ThemedText variant="caption" color="secondaryText">
@@ -87,3 +85,13 @@ export function AugerScreen(): ReactElement {
     </CalculatorLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  rateHeading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginTop: -SPACING.xs,
+    marginBottom: -SPACING.xs,
+  },
+});

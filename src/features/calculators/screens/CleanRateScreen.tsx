@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { ActionButton } from '../../../shared/components/ActionButton';
 import { Columns } from '../../../shared/components/Columns';
 import { FigureRows } from '../../../shared/components/FigureRows';
 import { Panel } from '../../../shared/components/Panel';
@@ -34,29 +33,32 @@ export function CleanRateScreen(): ReactElement {
           />
         </Columns>
       </Panel>
-      <Panel title="Chemicals" icon="filter">
+      <Panel
+        title="Chemicals"
+        icon="filter"
+        action={{
+          label: 'Add',
+          accessibilityLabel: 'Add chemical',
+          icon: 'plus',
+          isDisabled: !viewModel.canAddChemical,
+          onPress: viewModel.addChemical,
+        }}
+      >
         {chemicals.length > 0 && (
           <RowGroup>
-            {chemicals.map(({ chemical, rate }, index) => (
+            {chemicals.map(({ chemical, name, rate }) => (
               <ChemicalRow
                 key={chemical.id}
                 chemical={chemical}
-                index={index}
+                name={name}
                 rate={rate}
                 onChange={viewModel.changeChemical}
-                onRemove={viewModel.removeChemical}
+                onEdit={viewModel.editChemical}
               />
             ))}
           </RowGroup>
         )}
-        {viewModel.canAddChemical ? (
-          <ActionButton
-            label="Add chemical"
-            icon="plus"
-            variant="secondary"
-            onPress={viewModel.addChemical}
-          />
-        ) : (
+        {!viewModel.canAddChemical && (
           <ThemedText variant="caption" color="secondaryText">
             {`The list holds up to ${MAX_CHEMICAL_COUNT} chemicals.`}
           </ThemedText>

@@ -60,6 +60,7 @@ export function ConverterScreen(): ReactElement {
                 label="±"
                 accessibilityLabel="Change sign"
                 variant="secondary"
+                isDisabled={!viewModel.canToggleSign}
                 onPress={viewModel.toggleSign}
               />
             </View>

@@ -5,8 +5,8 @@ import type { Report } from './report';
 /** What `CalculatorLayout` needs from every calculator's view model. */
 export type CalculatorViewModel = {
   summary: Summary;
-  /** Called only when the user shares. */
+  /** Called only for Share and the open formula card. */
   getReport(): Report;
   /** Called only while the formula card is open. */
-  getFormula(term: FormatTerm): Formula;
+  getFormula(formatTerm: FormatTerm): Formula;
 };

@@ -1,11 +1,11 @@
 import type { ComponentProps } from 'react';
-import { writeEntryValue } from '../../../domain/fields/numericEntry';
 import { COMMON_HCL_STRENGTHS } from '../../../domain/reference/hcl';
 import type { Salt } from '../../../domain/reference/salts';
 import { QUANTITIES } from '../../../domain/units/quantities';
 import type { Notice } from '../../../shared/components/Notice';
 import type { Segment } from '../../../shared/components/SegmentedControl';
 import type { NumberFieldProps } from '../../../shared/fields/NumberField';
+import { writeFieldValue } from '../../../shared/fields/useEntryFields';
 import type { Figure } from '../../../shared/formatting/Figure';
 import type { ResultFormat } from '../../../shared/formatting/resultFormat';
 import { describeAcidBrineFormula } from '../formulas/acidBrineFormula';
@@ -113,10 +113,7 @@ export function useAcidBrineViewModel(): AcidBrineViewModel {
       };
     }),
     acidSg: readings.acidSg.value,
-    setAcidSg(sg) {
-      const { definition, entry, onChange } = fields.acidSg;
-      onChange(writeEntryValue(definition, entry, sg));
-    },
+    setAcidSg: sg => writeFieldValue(fields.acidSg, sg),
     composition: acid &&
       brine &&
       blend && {
@@ -134,6 +131,6 @@ export function useAcidBrineViewModel(): AcidBrineViewModel {
         ? [`${dropOutNotice.title}. ${dropOutNotice.message}`]
         : [],
     }),
-    getFormula: term => describeAcidBrineFormula(results, term),
+    getFormula: formatTerm => describeAcidBrineFormula(results, formatTerm),
   };
 }

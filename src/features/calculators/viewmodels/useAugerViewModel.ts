@@ -144,6 +144,6 @@ export function useAugerViewModel(): AugerViewModel {
       ],
       notes: deviation ? [deviation.advice] : [],
     }),
-    getFormula: term => describeAugerFormula(results, term),
+    getFormula: formatTerm => describeAugerFormula(results, formatTerm),
   };
 }

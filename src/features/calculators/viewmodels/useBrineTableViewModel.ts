@@ -36,7 +36,7 @@ export function useBrineTableViewModel(): BrineTableViewModel {
     salt,
     isApproximate: SALT_PROPERTIES[salt].isApproximate,
     columns: [
-      { title: 'Strength', unit: 'wt%' },
+      { title: 'Salt', unit: 'wt%' },
       { title: 'SG', unit: '' },
       { title: 'Density', unit: format.getSymbol(fluidDensity) },
       { title: 'Salt', unit: format.getSymbol(saltPerVolume) },

@@ -40,9 +40,10 @@ type BrineViewModel = CalculatorViewModel & {
 };
 
 function formatDensity(sg: number, unit: UnitId, format: ResultFormat): string {
-  const { symbol, decimalCount } = UNITS[unit];
   const value = convertUnit(sg, 'sg', unit);
-  return `${format.numberFormat.formatFixed(value, decimalCount)} ${symbol}`;
+  const { symbol, decimalCount } = UNITS[unit];
+  // A whole kg/m³ would put fresh water, at 998.2, below its own limit.
+  return `${format.numberFormat.formatFixed(value, Math.max(decimalCount, 1))} ${symbol}`;
 }
 
 function formatLimit(salt: Salt, unit: UnitId, format: ResultFormat): string {
@@ -168,6 +169,6 @@ export function useBrineViewModel(): BrineViewModel {
       results: mixFigures,
       notes,
     }),
-    getFormula: term => describeBrineFormula(results, term),
+    getFormula: formatTerm => describeBrineFormula(results, formatTerm),
   };
 }

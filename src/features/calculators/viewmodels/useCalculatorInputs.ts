@@ -8,18 +8,23 @@ import type { EntryField } from '../../../shared/fields/useEntryFields';
 import { useEntryFields } from '../../../shared/fields/useEntryFields';
 import type { ResultFormat } from '../../../shared/formatting/resultFormat';
 import { useResultFormat } from '../../../shared/formatting/useResultFormat';
+import { useWithdrawUndo } from '../../../shared/overlays/ToastHost';
 import { useSelector, useStore } from '../../../shared/state/hooks';
 import type { RootState } from '../../../app/store';
 import { selectStoredInputs, setInputs } from '../calculatorsSlice';
 import type { Calculator } from '../inputs/Calculator';
 
-type InputsChange<Inputs> =
-  Partial<Inputs> | ((inputs: Inputs) => Partial<Inputs>);
+/**
+ * Merges a change into the latest inputs, and returns them as they were. Its
+ * identity is stable.
+ */
+export type UpdateInputs<Inputs> = (
+  change: Partial<Inputs> | ((inputs: Inputs) => Partial<Inputs>),
+) => Inputs;
 
-export type CalculatorState<Name extends string, Inputs> = {
+type CalculatorState<Name extends string, Inputs> = {
   inputs: Inputs;
-  /** Merges a change into the latest inputs. Its identity is stable. */
-  updateInputs: (change: InputsChange<Inputs>) => void;
+  updateInputs: UpdateInputs<Inputs>;
   fields: Record<Name, EntryField>;
   format: ResultFormat;
 };
@@ -43,6 +48,7 @@ export function useCalculatorInputs<
   definitions: FieldDefinitions<Name>,
 ): CalculatorState<Name, Inputs> {
   const store = useStore();
+  const withdrawUndo = useWithdrawUndo();
   const unitSystem = useSelector(state => state.settings.unitSystem);
   const storedInputs = useSelector(state =>
     selectStoredInputs(state.calculators, calculator),
@@ -52,15 +58,17 @@ export function useCalculatorInputs<
     [calculator, storedInputs, unitSystem],
   );
 
-  const updateInputs = useCallback(
-    (change: InputsChange<Inputs>) => {
+  const updateInputs = useCallback<UpdateInputs<Inputs>>(
+    change => {
+      withdrawUndo();
       const latest = selectInputs(store.getState(), calculator);
       const changes = typeof change === 'function' ? change(latest) : change;
       store.dispatch(
         setInputs({ id: calculator.id, inputs: { ...latest, ...changes } }),
       );
+      return latest;
     },
-    [calculator, store],
+    [calculator, store, withdrawUndo],
   );
   const setEntry = useCallback(
     (name: Name, entry: NumericEntry) =>

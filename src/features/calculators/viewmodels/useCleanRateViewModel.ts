@@ -1,11 +1,9 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { useCallback } from 'react';
-import { writeEntryValue } from '../../../domain/fields/numericEntry';
 import { PROPPANTS } from '../../../domain/reference/proppants';
 import type { EntryField } from '../../../shared/fields/useEntryFields';
+import { writeFieldValue } from '../../../shared/fields/useEntryFields';
 import type { Figure } from '../../../shared/formatting/Figure';
 import type { ResultFormat } from '../../../shared/formatting/resultFormat';
-import { useToast } from '../../../shared/overlays/ToastHost';
 import { useSelector } from '../../../shared/state/hooks';
 import { describeCleanRateFormula } from '../formulas/cleanRateFormula';
 import type { Chemical } from '../inputs/cleanRateInputs';
@@ -24,22 +22,29 @@ import {
 } from '../results/cleanRateResults';
 import type { CalculatorViewModel } from './CalculatorViewModel';
 import { useCalculatorInputs } from './useCalculatorInputs';
+import type { ChemicalActions } from './useChemicalActions';
+import { useChemicalActions } from './useChemicalActions';
 import { useProppantPicker } from './useProppantPicker';
 
-type ChemicalItem = { chemical: Chemical; rate: Figure; total: Figure };
-
-type CleanRateViewModel = CalculatorViewModel & {
-  fields: Record<keyof typeof CLEAN_RATE_FIELDS, EntryField>;
-  proppantName: string;
-  pickProppant(): Promise<void>;
-  chemicals: ChemicalItem[];
-  canAddChemical: boolean;
-  addChemical(): void;
-  changeChemical(chemical: Chemical): void;
-  removeChemical(chemical: Chemical, index: number): void;
-  hasStageTotals: boolean;
-  toggleStageTotals(): void;
+type ChemicalItem = {
+  chemical: Chemical;
+  name: string;
+  rate: Figure;
+  total: Figure;
 };
+
+type CleanRateViewModel = CalculatorViewModel &
+  ChemicalActions & {
+    fields: Record<keyof typeof CLEAN_RATE_FIELDS, EntryField>;
+    proppantName: string;
+    pickProppant(): Promise<void>;
+    chemicals: ChemicalItem[];
+    canAddChemical: boolean;
+    addChemical(): void;
+
+    hasStageTotals: boolean;
+    toggleStageTotals(): void;
+  };
 
 function createChemicalItem(
   { chemical, rate, total }: ChemicalResult,
@@ -50,6 +55,7 @@ function createChemicalItem(
   const form = getChemicalForm(chemical.loading);
   return {
     chemical,
+    name,
     rate: createFigure(`${name} rate`, rate, form.rate),
     total: createFigure(`${name} total`, total, form.total),
   };
@@ -62,7 +68,6 @@ export function useCleanRateViewModel(): CleanRateViewModel {
   );
   const unitSystem = useSelector(state => state.settings.unitSystem);
   const askForProppant = useProppantPicker(format);
-  const showToast = useToast();
   const { hasStageTotals } = inputs;
   const results = evaluateCleanRate(inputs);
   const items = results.chemicals.map((result, index) =>
@@ -75,41 +80,6 @@ export function useCleanRateViewModel(): CleanRateViewModel {
     proppantsWithSg.find(({ name }) => name === inputs.proppantName) ??
     proppantsWithSg[0];
 
-  const changeChemical = useCallback(
-    (changed: Chemical) =>
-      updateInputs(({ chemicals }) => ({
-        chemicals: chemicals.map(chemical =>
-          chemical.id === changed.id ? changed : chemical,
-        ),
-      })),
-    [updateInputs],
-  );
-
-  const removeChemical = useCallback(
-    (removed: Chemical, index: number) => {
-      updateInputs(({ chemicals }) => ({
-        chemicals: chemicals.filter(({ id }) => id !== removed.id),
-      }));
-      const restoreChemical = (): void =>
-        updateInputs(({ chemicals }) =>
-          chemicals.length < MAX_CHEMICAL_COUNT
-            ? {
-                chemicals: [
-                  ...chemicals.slice(0, index),
-                  removed,
-                  ...chemicals.slice(index),
-                ],
-              }
-            : {},
-        );
-      showToast({
-        message: `Removed ${getChemicalName(removed, index)}`,
-        action: { label: 'Undo', onPress: restoreChemical },
-      });
-    },
-    [showToast, updateInputs],
-  );
-
   return {
     summary: summarizeCleanRate(results, format),
     fields,
@@ -117,8 +87,7 @@ export function useCleanRateViewModel(): CleanRateViewModel {
     async pickProppant() {
       const picked = await askForProppant(proppant);
       if (picked) {
-        const { definition, entry, onChange } = fields.proppantSg;
-        onChange(writeEntryValue(definition, entry, picked.sg));
+        writeFieldValue(fields.proppantSg, picked.sg);
         updateInputs({ proppantName: picked.name });
       }
     },
@@ -128,8 +97,7 @@ export function useCleanRateViewModel(): CleanRateViewModel {
       updateInputs({
         chemicals: [...inputs.chemicals, createChemical(nanoid(), unitSystem)],
       }),
-    changeChemical,
-    removeChemical,
+    ...useChemicalActions(updateInputs),
     hasStageTotals,
     toggleStageTotals: () => updateInputs({ hasStageTotals: !hasStageTotals }),
     getReport: () => ({
@@ -138,10 +106,10 @@ export function useCleanRateViewModel(): CleanRateViewModel {
         fields.concentration,
         fields.proppantSg,
         ...(hasStageTotals ? [fields.stageVolume] : []),
-        ...inputs.chemicals.map((chemical, index) => ({
+        ...items.map(({ chemical, name }) => ({
           definition: {
             ...getChemicalForm(chemical.loading).loading,
-            label: getChemicalName(chemical, index),
+            label: name,
           },
           entry: chemical.loading,
         })),
@@ -150,6 +118,6 @@ export function useCleanRateViewModel(): CleanRateViewModel {
         hasStageTotals ? [rate, total] : [rate],
       ),
     }),
-    getFormula: term => describeCleanRateFormula(results, term),
+    getFormula: formatTerm => describeCleanRateFormula(results, formatTerm),
   };
 }

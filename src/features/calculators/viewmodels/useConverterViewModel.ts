@@ -1,6 +1,5 @@
 import {
   createEntry,
-  createTypedEntry,
   getDisplayValue,
   showEntryIn,
 } from '../../../domain/fields/numericEntry';
@@ -28,6 +27,8 @@ type ConverterViewModel = CalculatorViewModel & {
   groupId: ConverterGroupId;
   setGroupId(groupId: ConverterGroupId): void;
   field: NumberFieldProps;
+  /** False until there is a number: typing would replace a lone minus. */
+  canToggleSign: boolean;
   toggleSign(): void;
   conversions: Conversion[];
   setFromUnit(unit: UnitId): void;
@@ -38,28 +39,17 @@ export function useConverterViewModel(): ConverterViewModel {
     CONVERTER_CALCULATOR,
     CONVERTER_FIELDS,
   );
-  const { decimalMark, formatTrimmed } = format.numberFormat;
+  const { formatTrimmed } = format.numberFormat;
   const results = evaluateConverter(inputs);
   const field = fields[inputs.groupId];
   const { definition, entry, onChange } = field;
   const fromUnit = entry.displayUnit;
+  const displayValue = getDisplayValue(entry) ?? 0;
   const conversions = definition.quantity.units.map(unit => ({
     unit,
     figure: createConversionFigure(results, unit, format),
     isFromUnit: unit === fromUnit,
   }));
-
-  function toggleSign(): void {
-    const value = getDisplayValue(entry);
-    if (value !== null && value !== 0) {
-      onChange(createEntry(-value, fromUnit));
-      return;
-    }
-    // There is no magnitude yet, so the sign goes into the text being typed.
-    const text = entry.typedUnit === fromUnit ? (entry.text ?? '') : '';
-    const signedText = text.startsWith('-') ? text.slice(1) : `-${text}`;
-    onChange(createTypedEntry(definition, signedText, fromUnit, decimalMark));
-  }
 
   return {
     summary: summarizeConverter(results, format),
@@ -71,13 +61,14 @@ export function useConverterViewModel(): ConverterViewModel {
         ? `Below absolute zero, which is ${formatTrimmed(convertUnit(0, 'kelvin', fromUnit))} ${UNITS[fromUnit].symbol}.`
         : undefined,
     },
-    toggleSign,
+    canToggleSign: displayValue !== 0,
+    toggleSign: () => onChange(createEntry(-displayValue, fromUnit)),
     conversions,
     setFromUnit: unit => onChange(showEntryIn(entry, unit)),
     getReport: () => ({
       fields: [field],
       results: conversions.map(({ figure }) => ({ ...figure, unit: '' })),
     }),
-    getFormula: term => describeConverterFormula(results, term),
+    getFormula: formatTerm => describeConverterFormula(results, formatTerm),
   };
 }

@@ -1,6 +1,6 @@
 import { nanoid } from '@reduxjs/toolkit';
 import * as v from 'valibot';
-import { createUniqueName } from '../../../domain/bonus/names';
+import { createUniqueName } from '../../../domain/names';
 import type { Preset } from '../../../domain/presets';
 import { usePresentModal } from '../../../shared/overlays/ModalHost';
 import { useToast } from '../../../shared/overlays/ToastHost';

@@ -26,11 +26,7 @@ export function useReplaceInputs<Inputs>(
     store.dispatch(setInputs({ id, inputs }));
     showToast({
       message,
-      action: {
-        label: 'Undo',
-        onPress: () =>
-          store.dispatch(setInputs({ id, inputs: previousInputs })),
-      },
+      onUndo: () => store.dispatch(setInputs({ id, inputs: previousInputs })),
     });
   };
 }

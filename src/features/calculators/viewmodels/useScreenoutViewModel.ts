@@ -1,10 +1,10 @@
-import { writeEntryValue } from '../../../domain/fields/numericEntry';
 import type { CasingSize } from '../../../domain/reference/casing';
 import { CASING_SIZES } from '../../../domain/reference/casing';
 import { PROPPANTS } from '../../../domain/reference/proppants';
 import { QUANTITIES } from '../../../domain/units/quantities';
 import { convertUnit } from '../../../domain/units/units';
 import type { NumberFieldProps } from '../../../shared/fields/NumberField';
+import { writeFieldValue } from '../../../shared/fields/useEntryFields';
 import type { Figure } from '../../../shared/formatting/Figure';
 import type { ResultFormat } from '../../../shared/formatting/resultFormat';
 import type { Option } from '../../../shared/overlays/OptionSheet';
@@ -99,11 +99,6 @@ export function useScreenoutViewModel(): ScreenoutViewModel {
     format.createFigure('Proppant left', results.proppantLb, mass),
   ];
 
-  function writeField(name: FieldName, value: number): void {
-    const { definition, entry, onChange } = fields[name];
-    onChange(writeEntryValue(definition, entry, value));
-  }
-
   return {
     summary: summarizeScreenout(results, format),
     fields: {
@@ -129,7 +124,7 @@ export function useScreenoutViewModel(): ScreenoutViewModel {
         })),
       });
       if (size) {
-        writeField('casingId', size.innerDiameterIn);
+        writeFieldValue(fields.casingId, size.innerDiameterIn);
       }
     },
     async pickProppant() {
@@ -140,8 +135,8 @@ export function useScreenoutViewModel(): ScreenoutViewModel {
         ),
       );
       if (proppant) {
-        writeField('bulkDensity', proppant.bulkDensityLbPerFt3);
-        writeField('proppantSg', proppant.sg);
+        writeFieldValue(fields.bulkDensity, proppant.bulkDensityLbPerFt3);
+        writeFieldValue(fields.proppantSg, proppant.sg);
       }
     },
     wellbore: createWellbore(results, format),
@@ -149,7 +144,11 @@ export function useScreenoutViewModel(): ScreenoutViewModel {
       choices: [`Well: ${isHorizontal ? 'Horizontal' : 'Vertical'}`],
       fields: listScreenoutFieldNames(results).map(name => fields[name]),
       results: usesFlush ? flushFigures : [],
+      notes:
+        usesFlush && readings.flushVolume.value === 0
+          ? ['Assumes that no flush was pumped.']
+          : [],
     }),
-    getFormula: term => describeScreenoutFormula(results, term),
+    getFormula: formatTerm => describeScreenoutFormula(results, formatTerm),
   };
 }

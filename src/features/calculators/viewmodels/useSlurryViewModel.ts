@@ -137,6 +137,6 @@ export function useSlurryViewModel(): SlurryViewModel {
       ],
       notes: [SCOPE_NOTE],
     }),
-    getFormula: term => describeSlurryFormula(results, term),
+    getFormula: formatTerm => describeSlurryFormula(results, formatTerm),
   };
 }

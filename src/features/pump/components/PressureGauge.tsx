@@ -19,11 +19,13 @@ type Props = {
   status: GaugeStatus | null;
 };
 
-const HEIGHT = 146;
-const CENTER_Y = 122;
-const RADIUS = 104;
-const ARC_WIDTH = 16;
-const LIMIT_LINE_REACH = 15;
+const HEIGHT = 108;
+const CENTER_Y = 106;
+const RADIUS = 90;
+const ARC_WIDTH = 15;
+const LIMIT_LINE_REACH = 14;
+
+const SCALE_LABEL_OFFSET = RADIUS + 13;
 
 const STATUS_COLORS = {
   normal: { arc: 'successFill', text: 'successText' },
@@ -61,7 +63,7 @@ function describeStatus({ pressurePsi, limitPsi, status }: Props): string {
     removeFloatNoise(calculatePercentOfLimit({ pressurePsi, limitPsi }) ?? 100),
   );
   return status === 'nearLimit'
-    ? `NEAR LIMIT, ${percent}%`
+    ? `${percent}% NEAR LIMIT`
     : `${percent}% of limit`;
 }
 
@@ -117,10 +119,14 @@ export function PressureGauge(props: Props): ReactElement {
                 )}
                 {limitPsi !== null &&
                   drawLimitLine(centerX, limitPsi / fullScalePsi)}
-                <ChartLabel x={centerX - RADIUS} y={HEIGHT - 5} anchor="middle">
+                <ChartLabel
+                  x={centerX - SCALE_LABEL_OFFSET}
+                  y={CENTER_Y}
+                  anchor="end"
+                >
                   0
                 </ChartLabel>
-                <ChartLabel x={centerX + RADIUS} y={HEIGHT - 5} anchor="middle">
+                <ChartLabel x={centerX + SCALE_LABEL_OFFSET} y={CENTER_Y}>
                   {formatPressure(fullScalePsi)}
                 </ChartLabel>
               </>
@@ -154,8 +160,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: 0,
     right: 0,
-    bottom: HEIGHT - CENTER_Y,
+    bottom: 0,
     alignItems: 'center',
   },
-  pressure: { fontSize: 36 },
+  pressure: { fontSize: 33 },
 });

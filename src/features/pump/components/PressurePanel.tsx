@@ -62,7 +62,7 @@ export const PressurePanel = memo(function PressurePanel({ profile }: Props) {
           <ThemedText variant="caption" color="secondaryText">
             {limit
               ? describeCause(limit.cause, gearNumber)
-              : 'Check the inputs below'}
+              : 'Check the inputs'}
           </ThemedText>
         </View>
         <NumberField {...treatingPressureField} />

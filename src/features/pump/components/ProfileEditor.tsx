@@ -15,7 +15,11 @@ import { ScreenLayout } from '../../../shared/layout/ScreenLayout';
 import { useProfileEditorViewModel } from '../viewmodels/useProfileEditorViewModel';
 import { GearRow } from './GearRow';
 
-type Props = { initialProfile: PumpProfile; isNew: boolean };
+type Props = {
+  initialProfile: PumpProfile;
+  otherNames: string[];
+  isNew: boolean;
+};
 
 const MAKER_SEGMENTS = [
   { value: 'caterpillar', label: 'Caterpillar' },
@@ -25,8 +29,12 @@ const MAKER_SEGMENTS = [
 
 const GEAR_COUNT_SCALE = { ...PUMP_PROFILE_LIMITS.gearCount, step: 1 };
 
-export function ProfileEditor({ initialProfile, isNew }: Props): ReactElement {
-  const viewModel = useProfileEditorViewModel(initialProfile);
+export function ProfileEditor({
+  initialProfile,
+  otherNames,
+  isNew,
+}: Props): ReactElement {
+  const viewModel = useProfileEditorViewModel(initialProfile, otherNames);
   const { form, fields } = viewModel;
   const { loweredGearNumbers } = form;
   return (

@@ -8,6 +8,7 @@ import { IconButton } from '../../../shared/components/IconButton';
 import { ThemedText } from '../../../shared/components/ThemedText';
 import { useNumberFormat } from '../../../shared/formatting/useNumberFormat';
 import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
+import { useKeyboardVisibility } from '../../../shared/hooks/useKeyboardVisibility';
 import { useSelector } from '../../../shared/state/hooks';
 import {
   RADIUS,
@@ -44,7 +45,10 @@ function describeHardShift(
   return `Hard shift: ${skip}${fromGearNumber} to ${toGearNumber}${speed}`;
 }
 
-/** One slot of constant height, so that an alert moves no control. */
+/**
+ * One slot of constant height, so that an alert moves no control. It gives
+ * its room to the keyboard; `RateDisplay` then shows the pressure alert.
+ */
 export function PumpBanner({
   profile,
   hardShift,
@@ -52,6 +56,7 @@ export function PumpBanner({
 }: Props): ReactElement {
   const { colors } = useTheme();
   const numberFormat = useNumberFormat();
+  const isKeyboardVisible = useKeyboardVisibility();
   const isOverLimit = useSelector(
     state => selectGaugeStatus(state, profile) === 'overLimit',
   );
@@ -65,7 +70,13 @@ export function PumpBanner({
   useAnnouncement(pressureAlert);
 
   return (
-    <View style={[styles.banner, { backgroundColor: colors[fill] }]}>
+    <View
+      style={[
+        styles.banner,
+        { backgroundColor: colors[fill] },
+        isKeyboardVisible && styles.hidden,
+      ]}
+    >
       {!hasBothAlerts && <Icon name={icon} size={18} color={text} />}
       <View
         accessible
@@ -100,7 +111,7 @@ export function PumpBanner({
 
 const styles = StyleSheet.create({
   banner: {
-    height: TOUCH_TARGET_SIZE + SPACING.xs,
+    height: TOUCH_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
@@ -108,5 +119,6 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.sm + 2,
     borderRadius: RADIUS.input,
   },
+  hidden: { display: 'none' },
   message: { flex: 1, marginRight: -SPACING.md },
 });

@@ -16,6 +16,7 @@ export function EngineSpeedField({
     <SliderField
       {...usePumpField('engineSpeed')}
       definition={getEngineSpeedField(profile)}
+      labelPosition="left"
       scale={{
         min: profile.idleRpm,
         max: profile.maxEngineRpm,

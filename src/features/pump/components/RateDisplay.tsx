@@ -15,6 +15,7 @@ import { useHeaderLayout } from '../../../shared/layout/useHeaderLayout';
 import { useSelector } from '../../../shared/state/hooks';
 import { SPACING } from '../../../shared/theme/metrics';
 import {
+  selectGaugeStatus,
   selectGearNumber,
   selectOperatingPoint,
 } from '../viewmodels/pumpSelectors';
@@ -27,13 +28,21 @@ const CONVERTER_BADGE: Badge = {
   tone: 'warning',
   icon: 'unlock',
 };
+const OVER_LIMIT_BADGE: Badge = {
+  label: 'OVER LIMIT',
+  tone: 'danger',
+  icon: 'alert-octagon',
+};
 const DECIMAL_COUNTS: Record<string, number> = { bpm: 2, m3PerMin: 2 };
 /** Longer rates start at a smaller size, before they shrink to fit. */
 const MAX_FULL_SIZE_LENGTH = 4;
 
 export function RateDisplay({ profile }: Props): ReactElement {
   const format = useResultFormat('pump');
-  const { isCompact } = useHeaderLayout();
+  const { isCompact, isKeyboardVisible } = useHeaderLayout();
+  const isOverLimit = useSelector(
+    state => selectGaugeStatus(state, profile) === 'overLimit',
+  );
   const gearNumber = useSelector(state => selectGearNumber(state, profile));
   const point = useSelector(
     state => selectOperatingPoint(state, profile),
@@ -46,6 +55,9 @@ export function RateDisplay({ profile }: Props): ReactElement {
     QUANTITIES.rate,
     DECIMAL_COUNTS[format.getUnit(QUANTITIES.rate)] ?? 0,
   );
+  const lockupBadge = isSlipping ? CONVERTER_BADGE : LOCKED_BADGE;
+  const badge =
+    isKeyboardVisible && isOverLimit ? OVER_LIMIT_BADGE : lockupBadge;
   const text = figure.text ?? NO_VALUE;
   const isLong = text.length > MAX_FULL_SIZE_LENGTH;
 
@@ -87,9 +99,7 @@ export function RateDisplay({ profile }: Props): ReactElement {
         >
           {`Gear ${gearNumber}`}
         </ThemedText>
-        {point && (
-          <StatusBadge {...(isSlipping ? CONVERTER_BADGE : LOCKED_BADGE)} />
-        )}
+        {point && <StatusBadge {...badge} />}
       </View>
     </View>
   );
@@ -102,7 +112,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-start',
     gap: SPACING.xs + 2,
   },
-  fullRate: { height: 98 },
+  fullRate: { height: 94 },
   compactRate: { height: 68 },
   // The maximum width keeps the digits clear of the gear and its badge.
   digits: { maxWidth: '60%' },

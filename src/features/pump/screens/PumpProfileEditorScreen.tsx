@@ -1,7 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit';
 import type { ReactElement } from 'react';
 import { useCallback } from 'react';
-import { createUniqueName } from '../../../domain/bonus/names';
+import { createUniqueName } from '../../../domain/names';
 import type { PumpProfile } from '../../../domain/pump/pumpProfile';
 import { PendingScreen } from '../../../shared/layout/PendingScreen';
 import type {
@@ -13,33 +13,33 @@ import type { Repository } from '../../../storage/Repository';
 import { ProfileEditor } from '../components/ProfileEditor';
 import { readPumpProfiles } from '../viewmodels/readPumpProfiles';
 
-async function readInitialProfile(
+async function readProfileEditor(
   repository: Repository,
   { profileId, isDuplicate }: StackRoutes['PumpProfileEditor'],
-): Promise<PumpProfile> {
+): Promise<{ initialProfile: PumpProfile; otherNames: string[] }> {
   const profiles = await readPumpProfiles(repository);
   const profile = profiles.find(({ id }) => id === profileId);
   if (!profile) {
     throw new Error(`No pump profile has profileId ${profileId}`);
   }
-  if (!isDuplicate) {
-    return profile;
-  }
-  const name = createUniqueName(
-    profile.name,
-    profiles.map(other => other.name),
-  );
-  return { ...profile, id: nanoid(), name, isBuiltIn: false };
+  const otherNames = profiles.map(({ name }) => name);
+  const copy = {
+    ...profile,
+    id: nanoid(),
+    name: createUniqueName(profile.name, otherNames),
+    isBuiltIn: false,
+  };
+  return { initialProfile: isDuplicate ? copy : profile, otherNames };
 }
 
 export function PumpProfileEditorScreen({
   route: { params },
 }: ScreenProps<'PumpProfileEditor'>): ReactElement {
   const query = useEditorQuery(
-    useCallback(repository => readInitialProfile(repository, params), [params]),
+    useCallback(repository => readProfileEditor(repository, params), [params]),
   );
   return query.data ? (
-    <ProfileEditor initialProfile={query.data} isNew={params.isDuplicate} />
+    <ProfileEditor {...query.data} isNew={params.isDuplicate} />
   ) : (
     <PendingScreen title="Pump profile" query={query} />
   );

@@ -13,7 +13,10 @@ import {
 } from '../../../domain/fields/numericEntry';
 import { lowerGearLimits } from '../../../domain/pump/gearLimits';
 import type { PumpMaker, PumpProfile } from '../../../domain/pump/pumpProfile';
-import { pumpProfileSchema } from '../../../domain/pump/pumpProfile';
+import {
+  findCrossFieldIssues,
+  pumpProfileSchema,
+} from '../../../domain/pump/pumpProfile';
 import type { UnitSystem } from '../../../domain/units/quantities';
 import type { GearFieldName, ProfileFieldName } from './profileFields';
 import { GEAR_FIELDS, PROFILE_FIELDS } from './profileFields';
@@ -82,12 +85,15 @@ export function readProfile(form: ProfileForm): PumpProfile {
 export function findProfileErrors(
   profile: PumpProfile,
 ): Record<string, string | undefined> {
-  const { issues } = v.safeParse(pumpProfileSchema, profile);
-  const messages = issues ? v.flatten(issues).nested : undefined;
+  // The schema skips its cross-field rules while any field is blank.
+  const issues = [
+    ...(v.safeParse(pumpProfileSchema, profile).issues ?? []),
+    ...findCrossFieldIssues(profile),
+  ];
   return Object.fromEntries(
-    Object.entries(messages ?? {}).map(([path, list]) => [
-      path,
-      `${list?.[0]}.`,
+    issues.map(({ path, message }) => [
+      path?.map(({ key }) => key).join('.'),
+      `${message}.`,
     ]),
   );
 }

@@ -40,11 +40,9 @@ type ProfileEditorViewModel = {
   deleteProfile(): Promise<void>;
 };
 
-/** `editedPath` names the field that the latest edit went to. */
-type EditorState = { form: ProfileForm; editedPath: string | null };
-
 export function useProfileEditorViewModel(
   initialProfile: PumpProfile,
+  otherNames: string[],
 ): ProfileEditorViewModel {
   const store = useStore();
   const unitSystem = useSelector(state => state.settings.unitSystem);
@@ -52,32 +50,22 @@ export function useProfileEditorViewModel(
   const showToast = useToast();
   const { write, isWriting, hasFailed } = useRepositoryWrite();
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const [state, setState] = useState<EditorState>(() => ({
-    form: createProfileForm(initialProfile, unitSystem),
-    editedPath: null,
-  }));
-  const leave = useDiscardGuard(state.editedPath !== null);
-
-  // Lowered limits show at once, but become part of the form only when another
-  // field is edited. Otherwise the "2" on the way to "2250" HHP would lower
-  // every limit for good.
-  const form = applyGearLimitRule(state.form);
-  const editForm = useCallback(
-    (path: string, change: (form: ProfileForm) => ProfileForm) =>
-      setState(current => ({
-        form: change(
-          path === current.editedPath
-            ? current.form
-            : applyGearLimitRule(current.form),
-        ),
-        editedPath: path,
-      })),
-    [],
+  const [initialForm] = useState(() =>
+    createProfileForm(initialProfile, unitSystem),
   );
+  const [editedForm, editForm] = useState(initialForm);
+  const leave = useDiscardGuard(editedForm !== initialForm);
 
+  // Lowered limits are derived, not stored in the form. Otherwise a typo, or the
+  // "2" on the way to "2250" HHP, would lower every limit for good.
+  const form = applyGearLimitRule(editedForm);
   const profile = readProfile(form);
   const errors = findProfileErrors(profile);
-  const isValid = Object.keys(errors).length === 0;
+  const nameError =
+    otherNames.includes(profile.name) && profile.name !== initialProfile.name
+      ? 'Another profile has this name.'
+      : errors.name;
+  const isValid = nameError === undefined && Object.keys(errors).length === 0;
 
   function getFieldError(
     path: string,
@@ -91,19 +79,19 @@ export function useProfileEditorViewModel(
 
   const setEntry = useCallback(
     (name: ProfileFieldName, entry: NumericEntry) =>
-      editForm(name, current => ({
+      editForm(current => ({
         ...current,
         entries: { ...current.entries, [name]: entry },
       })),
-    [editForm],
+    [],
   );
   const boundFields = useEntryFields(PROFILE_FIELDS, form.entries, setEntry);
 
   return {
     form,
-    nameError: errors.name,
-    setName: name => editForm('name', current => ({ ...current, name })),
-    setMaker: maker => editForm('maker', current => ({ ...current, maker })),
+    nameError,
+    setName: name => editForm(current => ({ ...current, name })),
+    setMaker: maker => editForm(current => ({ ...current, maker })),
     fields: mapFields(PROFILE_FIELDS, (_definition, name) => ({
       ...boundFields[name],
       ...getFieldError(name, form.entries[name]),
@@ -118,17 +106,20 @@ export function useProfileEditorViewModel(
           },
           entry: entries[name],
           onChange: (entry: NumericEntry) =>
-            editForm(path, current =>
-              setGearEntry(current, gearIndex, name, entry),
+            // A typed limit overrides the rule as it stands, so it starts from `form`.
+            editForm(
+              setGearEntry(
+                name === 'maxPressurePsi' ? form : editedForm,
+                gearIndex,
+                name,
+                entry,
+              ),
             ),
           ...getFieldError(path, entries[name]),
         };
       }),
     ),
-    setGearCount: gearCount =>
-      editForm(`gearCount.${gearCount}`, current =>
-        setGearCount(current, gearCount),
-      ),
+    setGearCount: gearCount => editForm(setGearCount(form, gearCount)),
     saveState: {
       isSaving: isWriting,
       hasFailed,

@@ -11,6 +11,7 @@ import type { RepositoryQuery } from '../../../shared/services/useRepositoryQuer
 import { useRepositoryQuery } from '../../../shared/services/useRepositoryQuery';
 import { useSelector, useStore } from '../../../shared/state/hooks';
 import { setGear, setProfile } from '../pumpSlice';
+import { selectOperatingPoint } from './pumpSelectors';
 import { readPumpProfiles } from './readPumpProfiles';
 
 type PumpViewModel = {
@@ -26,10 +27,12 @@ export function usePumpViewModel(): PumpViewModel {
   const store = useStore();
   const query = useRepositoryQuery(readPumpProfiles);
   const profileId = useSelector(state => state.pump.profileId);
-  const [lastShift, setLastShift] = useState<{
-    profileId: string;
-    hardShift: HardShift | null;
-  } | null>(null);
+  const [hardShift, setHardShift] = useState<HardShift | null>(null);
+  const [shiftProfileId, setShiftProfileId] = useState(profileId);
+  if (shiftProfileId !== profileId) {
+    setShiftProfileId(profileId);
+    setHardShift(null);
+  }
   const profile = (query.data ?? BUILT_IN_PUMP_PROFILES).find(
     ({ id }) => id === profileId,
   );
@@ -50,30 +53,32 @@ export function usePumpViewModel(): PumpViewModel {
 
   const shiftTo = useCallback(
     (toGearNumber: number) => {
-      const { pump, settings } = store.getState();
-      if (toGearNumber === pump.gearNumber) {
+      const state = store.getState();
+      const fromGearNumber = state.pump.gearNumber;
+      if (!profile || toGearNumber === fromGearNumber) {
         return;
       }
-      const hardShift = detectHardShift({
-        fromGearNumber: pump.gearNumber,
+      const shift = detectHardShift({
+        fromGearNumber,
         toGearNumber,
-        engineRpm: pump.entries.engineSpeed.value ?? 0,
-        thresholdRpm: settings.hardShiftRpm,
+        // Without a valid speed, only a skipped gear can be detected.
+        engineRpm: selectOperatingPoint(state, profile)?.engineRpm ?? 0,
+        thresholdRpm: state.settings.hardShiftRpm,
       });
       store.dispatch(setGear(toGearNumber));
-      setLastShift({ profileId: pump.profileId, hardShift });
-      if (hardShift) {
+      setHardShift(shift);
+      if (shift) {
         Vibration.vibrate();
       }
     },
-    [store],
+    [profile, store],
   );
 
   return {
     query,
     profile,
-    hardShift: lastShift?.profileId === profileId ? lastShift.hardShift : null,
-    dismissHardShift: useCallback(() => setLastShift(null), []),
+    hardShift,
+    dismissHardShift: () => setHardShift(null),
     shiftTo,
   };
 }

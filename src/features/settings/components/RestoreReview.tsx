@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { formatDate, formatDateRange } from '../../../domain/dates/dateLabels';
 import type {
   RestoreChoices,
   RestorePreview,
@@ -25,6 +26,20 @@ const SOURCE_SEGMENTS = [
   { value: 'file', label: 'Use the file’s' },
 ] as const;
 
+const MAX_LISTED_DATE_COUNT = 10;
+
+/** Names the dates, since a day that was deleted after the export comes back. */
+function describeAddedDates({ dayLogs }: RestorePreview): string {
+  const dates = dayLogs.additions.map(({ date }) => date).sort();
+  const [from, to] = [dates[0], dates.at(-1)];
+  if (from === undefined || to === undefined) {
+    return '';
+  }
+  return dates.length > MAX_LISTED_DATE_COUNT
+    ? `Adds days within ${formatDateRange({ from, to })}. `
+    : `Adds ${dates.map(date => formatDate(date, 'year')).join('; ')}. `;
+}
+
 export function RestoreReview({
   preview,
   choices,
@@ -48,7 +63,9 @@ export function RestoreReview({
             unit: '',
           }))}
         />
-        <Notice message="Anything that is only on this phone stays." />
+        <Notice
+          message={`${describeAddedDates(preview)}Anything that is only on this phone stays.`}
+        />
       </Panel>
       {listConflictGroups(preview, numberFormat).map(
         ({ choice, title, conflicts }) => (

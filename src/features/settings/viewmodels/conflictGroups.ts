@@ -1,3 +1,4 @@
+import { shallowEqual } from 'react-redux';
 import type { DayLog } from '../../../domain/bonus/dayLog';
 import type { Template } from '../../../domain/bonus/template';
 import { toCalendarDate } from '../../../domain/dates/calendarDate';
@@ -14,6 +15,7 @@ import type { Settings } from '../../../domain/settings';
 import { describeDayLog } from '../../../shared/formatting/describeDayLog';
 import { describePumpProfile } from '../../../shared/formatting/describePumpProfile';
 import { describeTemplate } from '../../../shared/formatting/describeTemplate';
+import { createMoneyFormat } from '../../../shared/formatting/moneyFormat';
 import {
   THEME_LABELS,
   UNIT_SYSTEM_LABELS,
@@ -30,14 +32,23 @@ export type ConflictGroup = {
   conflicts: ConflictList;
 };
 
+const HIDDEN_DIFFERENCE = 'Differs in details that are not shown here';
+
+/** `describe` also gets the other version, to name what differs from it. */
 function listConflicts<Item>(
   conflicts: Conflict<Item>[],
-  describe: (item: Item) => Description,
+  describe: (item: Item, otherItem: Item) => Description,
 ): ConflictList {
-  return conflicts.map(({ phone, file }) => () => ({
-    phone: describe(phone),
-    file: describe(file),
-  }));
+  return conflicts.map(conflict => () => {
+    const phone = describe(conflict.phone, conflict.file);
+    const file = describe(conflict.file, conflict.phone);
+    return {
+      phone,
+      file: shallowEqual(phone, file)
+        ? { ...file, note: HIDDEN_DIFFERENCE }
+        : file,
+    };
+  });
 }
 
 export function listDayLogConflicts(
@@ -50,15 +61,36 @@ export function listDayLogConflicts(
   }));
 }
 
+function describeStoredTemplate(
+  template: Template,
+  otherTemplate: Template,
+  numberFormat: NumberFormat,
+): Description {
+  const { name, archivedAt, currency, stageAmountsMinor } = template;
+  const stageIndex = stageAmountsMinor.findIndex(
+    (amountMinor, index) =>
+      amountMinor !== otherTemplate.stageAmountsMinor[index],
+  );
+  const amountMinor = stageAmountsMinor[stageIndex];
+  const { formatShort } = createMoneyFormat(currency, numberFormat);
+  return {
+    text: [
+      name,
+      archivedAt !== null && 'archived',
+      amountMinor !== undefined &&
+        `stage ${stageIndex + 1} pays ${formatShort(amountMinor)}`,
+    ]
+      .filter(Boolean)
+      .join(' · '),
+    note: describeTemplate(template, numberFormat),
+  };
+}
+
 /** Only the groups in which this phone and the file differ. */
 export function listConflictGroups(
   preview: RestorePreview,
   numberFormat: NumberFormat,
 ): ConflictGroup[] {
-  const describeStoredTemplate = (template: Template): Description => ({
-    text: template.name + (template.archivedAt === null ? '' : ' (archived)'),
-    note: describeTemplate(template, numberFormat),
-  });
   const describeProfile = (profile: PumpProfile): Description => ({
     text: profile.name,
     note: describePumpProfile(profile, numberFormat),
@@ -84,7 +116,8 @@ export function listConflictGroups(
       title: 'Templates',
       conflicts: listConflicts(
         preview.templates.conflicts,
-        describeStoredTemplate,
+        (template, otherTemplate) =>
+          describeStoredTemplate(template, otherTemplate, numberFormat),
       ),
     },
     {

@@ -3,6 +3,7 @@ import { toCalendarDate } from '../../../domain/dates/calendarDate';
 import { formatDateRange } from '../../../domain/dates/dateLabels';
 import { serializeExportFile } from '../../../domain/files/serializeExportFile';
 import type { TextFile } from '../../../domain/files/textFile';
+import { useToast } from '../../../shared/overlays/ToastHost';
 import { useDialogs } from '../../../shared/overlays/useDialogs';
 import { createCsvFile } from '../../../shared/services/createCsvFile';
 import { useRepositoryConnection } from '../../../shared/services/repositoryConnection';
@@ -15,31 +16,28 @@ import { selectSettings } from './selectSettings';
 type ExportKind = 'allData' | 'csv';
 type Destination = 'share' | 'save';
 type Outcome = {
-  tone: 'success' | 'danger' | 'info';
+  tone: 'success' | 'info';
   title: string;
   message: string;
 };
 
 type DataExport = {
   runningExport: ExportKind | null;
-  /** What the last export did. Null after a cancel. */
+  /** What the last export did. Null after a cancel or a failure. */
   outcome: Outcome | null;
   exportAllData(): Promise<void>;
   exportCsv(): Promise<void>;
 };
 
-const FAILURE: Outcome = {
-  tone: 'danger',
-  title: 'Could not export',
-  message:
-    'Your data is unchanged. Check that the phone has free storage, then try again.',
-};
+const FAILURE_MESSAGE =
+  'Could not export. Check that the phone has free storage, then try again.';
 
 export function useDataExport(): DataExport {
   const store = useStore();
   const { shareFile, saveFile, getNow } = useServices();
   const { getRepository } = useRepositoryConnection();
   const { choose } = useDialogs();
+  const showToast = useToast();
   const [runningExport, setRunningExport] = useState<ExportKind | null>(null);
   const [outcome, setOutcome] = useState<Outcome | null>(null);
 
@@ -68,7 +66,11 @@ export function useDataExport(): DataExport {
     }
     setRunningExport(kind);
     setOutcome(null);
-    setOutcome(await writeFile(destination).catch(() => FAILURE));
+    try {
+      setOutcome(await writeFile(destination));
+    } catch {
+      showToast({ message: FAILURE_MESSAGE, isError: true });
+    }
     setRunningExport(null);
   }
 
