@@ -61,6 +61,12 @@ describe('in imperial units', () => {
     expect(getField('Chemical 1 loading')).toHaveDisplayValue('0.5');
   });
 
+  it('cycles the unit of a chemical rate', async () => {
+    await pressButtons('Change the unit of Chemical 1 rate');
+
+    expect(getFigure('Chemical 1 rate: 7.29 L/min')).toBeOnTheScreen();
+  });
+
   it('renames a chemical', async () => {
     await pressButtons('Rename or remove Chemical 1');
     fillFields({ Name: 'FR-220' });

@@ -54,3 +54,10 @@ it('steps the table by 50 kg/m³ in metric units', async () => {
 
   expect(listRampConcentrations()).toEqual(['0', '50', '100', '120']);
 });
+
+it('lists every step of a long ramp on request', async () => {
+  fillFields({ Concentration: '10' });
+  await pressButtons('Show all 21 steps');
+
+  expect(listRampConcentrations()).toHaveLength(21);
+});

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Platform, View } from 'react-native';
 import Svg, { Text as SvgText } from 'react-native-svg';
 import type { ColorName } from '../theme/theme';
@@ -49,7 +49,7 @@ type ChartLabelProps = {
   children: string;
 };
 
-export function ChartLabel({
+export const ChartLabel = memo(function ChartLabel({
   x,
   y,
   anchor = 'start',
@@ -57,7 +57,7 @@ export function ChartLabel({
   size = 12,
   isBold = false,
   children,
-}: ChartLabelProps): ReactElement {
+}: ChartLabelProps) {
   const { colors } = useTheme();
   return (
     <SvgText
@@ -72,4 +72,4 @@ export function ChartLabel({
       {children}
     </SvgText>
   );
-}
+});

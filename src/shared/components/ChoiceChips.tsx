@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { RADIUS, SPACING } from '../theme/metrics';
-import { createStyleHook } from '../theme/theme';
-import type { Segment } from './SegmentedControl';
-import { ThemedText } from './ThemedText';
-import { TouchTarget } from './TouchTarget';
+import { StyleSheet, View } from 'react-native';
+import { useStableHandler } from '../hooks/useStableHandler';
+import { SPACING } from '../theme/metrics';
+import type { Choice } from './RadioOption';
+import { RadioOption } from './RadioOption';
 
 type Props<Value> = {
   label: string;
-  choices: readonly Segment<Value>[];
+  choices: readonly Choice<Value>[];
   /** Null selects no chip. */
   value: Value | null;
   onChange: (value: Value) => void;
@@ -21,43 +20,22 @@ export function ChoiceChips<Value extends string | number>({
   value,
   onChange,
 }: Props<Value>): ReactElement {
-  const styles = useStyles();
+  const onSelect = useStableHandler(onChange);
   return (
     <View role="radiogroup" aria-label={label} style={styles.row}>
-      {choices.map(choice => {
-        const isSelected = choice.value === value;
-        return (
-          <TouchTarget
-            key={choice.value}
-            role="radio"
-            aria-label={choice.accessibilityLabel ?? choice.label}
-            aria-checked={isSelected}
-            onPress={() => onChange(choice.value)}
-            style={[styles.chip, isSelected && styles.selected]}
-          >
-            <ThemedText
-              variant="label"
-              color={isSelected ? 'onFill' : 'accentText'}
-              style={styles.label}
-            >
-              {choice.label}
-            </ThemedText>
-          </TouchTarget>
-        );
-      })}
+      {choices.map(choice => (
+        <RadioOption
+          key={choice.value}
+          {...choice}
+          appearance="chip"
+          isSelected={choice.value === value}
+          onSelect={onSelect}
+        />
+      ))}
     </View>
   );
 }
 
-const useStyles = createStyleHook(colors => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs + 2 },
-  chip: {
-    flexGrow: 1,
-    alignItems: 'center',
-    paddingHorizontal: SPACING.sm,
-    borderRadius: RADIUS.input,
-    backgroundColor: colors.accentTint,
-  },
-  label: { textAlign: 'center' },
-  selected: { backgroundColor: colors.accentFill },
-}));
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../theme/metrics';
 import type { ColorName } from '../theme/theme';
@@ -7,7 +7,7 @@ import { ThemedText } from './ThemedText';
 
 type Props = { label: string; color: ColorName };
 
-export function LegendItem({ label, color }: Props): ReactElement {
+export const LegendItem = memo(function LegendItem({ label, color }: Props) {
   const { colors } = useTheme();
   return (
     <View style={styles.item}>
@@ -17,7 +17,7 @@ export function LegendItem({ label, color }: Props): ReactElement {
       </ThemedText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   item: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs + 2 },

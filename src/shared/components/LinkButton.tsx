@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../theme/metrics';
 import type { IconName } from './Icon';
@@ -18,14 +18,14 @@ export type LinkButtonProps = {
 };
 
 /** A text button in the accent color, for a panel's secondary actions. */
-export function LinkButton({
+export const LinkButton = memo(function LinkButton({
   label,
   icon,
   onPress,
   accessibilityLabel = label,
   isDisabled,
   isAtPanelEnd,
-}: LinkButtonProps): ReactElement {
+}: LinkButtonProps) {
   return (
     <TouchTarget
       aria-label={accessibilityLabel}
@@ -39,7 +39,7 @@ export function LinkButton({
       </ThemedText>
     </TouchTarget>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { RADIUS, SPACING } from '../theme/metrics';
@@ -16,7 +16,11 @@ const TONES = {
 type Props = { tone?: keyof typeof TONES; title?: string; message: string };
 
 /** An inline message. All tones but `info` are announced. */
-export function Notice({ tone = 'info', title, message }: Props): ReactElement {
+export const Notice = memo(function Notice({
+  tone = 'info',
+  title,
+  message,
+}: Props) {
   const { colors } = useTheme();
   const { icon, text, tint } = TONES[tone];
   const isAlert = tone !== 'info';
@@ -40,7 +44,7 @@ export function Notice({ tone = 'info', title, message }: Props): ReactElement {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   notice: {

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useStableHandler } from '../hooks/useStableHandler';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { createStyleHook } from '../theme/theme';
 import type { IconName } from './Icon';
@@ -26,6 +27,7 @@ export function Panel({
   children,
 }: Props): ReactElement {
   const styles = useStyles();
+  const onAction = useStableHandler(action?.onPress);
   return (
     <View style={[styles.panel, isDanger && styles.danger]}>
       {title !== undefined && (
@@ -39,7 +41,7 @@ export function Panel({
           >
             {title}
           </ThemedText>
-          {action && <LinkButton {...action} />}
+          {action && <LinkButton {...action} onPress={onAction} />}
         </View>
       )}
       {children}

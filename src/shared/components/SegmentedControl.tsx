@@ -1,20 +1,16 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useStableHandler } from '../hooks/useStableHandler';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { createStyleHook } from '../theme/theme';
+import type { Choice } from './RadioOption';
+import { RadioOption } from './RadioOption';
 import { ThemedText } from './ThemedText';
-import { TouchTarget } from './TouchTarget';
-
-export type Segment<Value> = {
-  value: Value;
-  label: string;
-  accessibilityLabel?: string;
-};
 
 type Props<Value> = {
   label: string;
   showsLabel?: boolean;
-  segments: readonly Segment<Value>[];
+  segments: readonly Choice<Value>[];
   /** Null selects no segment. */
   value: Value | null;
   onChange: (value: Value) => void;
@@ -28,6 +24,7 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: Props<Value>): ReactElement {
   const styles = useStyles();
+  const onSelect = useStableHandler(onChange);
   return (
     <View style={styles.container}>
       {showsLabel && (
@@ -36,27 +33,15 @@ export function SegmentedControl<Value extends string | number>({
         </ThemedText>
       )}
       <View role="radiogroup" aria-label={label} style={styles.track}>
-        {segments.map(segment => {
-          const isSelected = segment.value === value;
-          return (
-            <TouchTarget
-              key={segment.value}
-              role="radio"
-              aria-label={segment.accessibilityLabel ?? segment.label}
-              aria-checked={isSelected}
-              onPress={() => onChange(segment.value)}
-              style={[styles.segment, isSelected && styles.selected]}
-            >
-              <ThemedText
-                variant="smallFigure"
-                color={isSelected ? 'onFill' : 'secondaryText'}
-                shrinksToFit
-              >
-                {segment.label}
-              </ThemedText>
-            </TouchTarget>
-          );
-        })}
+        {segments.map(segment => (
+          <RadioOption
+            key={segment.value}
+            {...segment}
+            appearance="segment"
+            isSelected={segment.value === value}
+            onSelect={onSelect}
+          />
+        ))}
       </View>
     </View>
   );
@@ -72,11 +57,4 @@ const useStyles = createStyleHook(colors => ({
     borderRadius: RADIUS.input,
     backgroundColor: colors.inputSurface,
   },
-  segment: {
-    flex: 1,
-    minWidth: 0,
-    alignItems: 'center',
-    borderRadius: RADIUS.chip,
-  },
-  selected: { backgroundColor: colors.accentFill },
 }));

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
@@ -19,7 +19,11 @@ export type Badge = {
   icon?: IconName;
 };
 
-export function StatusBadge({ label, tone, icon }: Badge): ReactElement {
+export const StatusBadge = memo(function StatusBadge({
+  label,
+  tone,
+  icon,
+}: Badge) {
   const { colors } = useTheme();
   const { fill, text } = TONES[tone];
   return (
@@ -30,7 +34,7 @@ export function StatusBadge({ label, tone, icon }: Badge): ReactElement {
       </ThemedText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import type { TextProps } from 'react-native';
 import { Text } from 'react-native';
 import type { ColorName } from '../theme/theme';
@@ -13,19 +13,19 @@ type Props = TextProps & {
   shrinksToFit?: boolean;
 };
 
-const SHRINK_PROPS: TextProps = {
+export const SHRINK_PROPS: TextProps = {
   numberOfLines: 1,
   adjustsFontSizeToFit: true,
   maxFontSizeMultiplier: 1.4,
 };
 
-export function ThemedText({
+export const ThemedText = memo(function ThemedText({
   variant = 'body',
   color = 'text',
   shrinksToFit = false,
   style,
   ...textProps
-}: Props): ReactElement {
+}: Props) {
   const { colors } = useTheme();
   return (
     <Text
@@ -35,4 +35,4 @@ export function ThemedText({
       style={[TYPOGRAPHY[variant], { color: colors[color] }, style]}
     />
   );
-}
+});

@@ -13,6 +13,7 @@ import { getNextUnit } from '../../domain/units/quantities';
 import { UNITS } from '../../domain/units/units';
 import { ChoiceChips } from '../components/ChoiceChips';
 import { useNumberFormat } from '../formatting/useNumberFormat';
+import { useStableHandler } from '../hooks/useStableHandler';
 import { SPACING } from '../theme/metrics';
 import { TextField } from './TextField';
 import { UnitChip } from './UnitChip';
@@ -51,10 +52,11 @@ export const NumberField = memo(function NumberField({
   const unit = entry.displayUnit;
   const symbol = hidesUnit ? '' : UNITS[unit].symbol;
   const problem = findEntryProblem(definition, entry, numberFormat);
-  const cycleUnit =
-    quantity.units.length > 1
-      ? () => onChange(showEntryIn(entry, getNextUnit(quantity.units, unit)))
-      : undefined;
+  const canCycleUnit = onCycleUnit !== undefined || quantity.units.length > 1;
+  const cycleUnit = useStableHandler(
+    onCycleUnit ??
+      (() => onChange(showEntryIn(entry, getNextUnit(quantity.units, unit)))),
+  );
 
   return (
     <View style={styles.field}>
@@ -77,7 +79,7 @@ export const NumberField = memo(function NumberField({
             <UnitChip
               fieldLabel={label}
               symbol={symbol}
-              onPress={onCycleUnit ?? cycleUnit}
+              onPress={canCycleUnit ? cycleUnit : undefined}
             />
           )
         }

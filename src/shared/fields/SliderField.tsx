@@ -12,6 +12,7 @@ import { convertUnit, UNITS } from '../../domain/units/units';
 import { ThemedText } from '../components/ThemedText';
 import { formatFigure } from '../formatting/Figure';
 import { useNumberFormat } from '../formatting/useNumberFormat';
+import { useStableHandler } from '../hooks/useStableHandler';
 import { LARGE_TOUCH_TARGET_SIZE, SPACING } from '../theme/metrics';
 import { getAdjustableProps } from './adjustableProps';
 import { FieldFrame } from './FieldFrame';
@@ -65,6 +66,9 @@ export const SliderField = memo(function SliderField({
     }
   }
 
+  const stepDown = useStableHandler(() => onStep(-1));
+  const stepUp = useStableHandler(() => onStep(1));
+
   return (
     // `error` goes below the slider, which must not move during a drag.
     <FieldFrame
@@ -90,13 +94,13 @@ export const SliderField = memo(function SliderField({
           icon="minus"
           accessibilityLabel={`Decrease ${label}`}
           isDisabled={!canDecrease}
-          onStep={() => onStep(-1)}
+          onStep={stepDown}
         />
         <StepButton
           icon="plus"
           accessibilityLabel={`Increase ${label}`}
           isDisabled={!canIncrease}
-          onStep={() => onStep(1)}
+          onStep={stepUp}
         />
       </View>
       <View

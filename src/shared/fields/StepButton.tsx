@@ -1,5 +1,4 @@
-import type { ReactElement } from 'react';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { memo, useEffect, useEffectEvent, useState } from 'react';
 import type { IconName } from '../components/Icon';
 import { Icon } from '../components/Icon';
 import { TouchTarget } from '../components/TouchTarget';
@@ -19,14 +18,14 @@ const REPEAT_DELAY_MS = 400;
 const REPEAT_INTERVAL_MS = 110;
 
 /** Steps once on a tap, and repeatedly while held. */
-export function StepButton({
+export const StepButton = memo(function StepButton({
   icon,
   accessibilityLabel,
   onStep,
   isDisabled = false,
   isSolid = false,
   isLarge = false,
-}: Props): ReactElement {
+}: Props) {
   const styles = useStyles();
   const [isHeld, setIsHeld] = useState(false);
   const repeatStep = useEffectEvent(onStep);
@@ -64,7 +63,7 @@ export function StepButton({
       />
     </TouchTarget>
   );
-}
+});
 
 const useStyles = createStyleHook(colors => ({
   button: {

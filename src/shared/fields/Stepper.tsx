@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { StepScale } from '../../domain/fields/stepScale';
 import { stepValue } from '../../domain/fields/stepScale';
@@ -23,7 +23,7 @@ type Props = {
 };
 
 /** A labeled value with a pair of step buttons. */
-export function Stepper({
+export const Stepper = memo(function Stepper({
   label,
   value,
   scale,
@@ -31,7 +31,7 @@ export function Stepper({
   onChange,
   decrementIcon = 'minus',
   incrementIcon = 'plus',
-}: Props): ReactElement {
+}: Props) {
   const figure = { label, text: useNumberFormat().formatTrimmed(value), unit };
   const onStep = (direction: 1 | -1): void =>
     onChange(stepValue(scale, value, direction));
@@ -67,7 +67,7 @@ export function Stepper({
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },

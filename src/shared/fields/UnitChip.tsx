@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../components/Icon';
 import { ThemedText } from '../components/ThemedText';
@@ -16,7 +16,11 @@ type Props = {
 /** A longer symbol takes the icon's room, to leave the digits theirs. */
 const MAX_SYMBOL_LENGTH_WITH_ICON = 4;
 
-export function UnitChip({ fieldLabel, symbol, onPress }: Props): ReactElement {
+export const UnitChip = memo(function UnitChip({
+  fieldLabel,
+  symbol,
+  onPress,
+}: Props) {
   const styles = useStyles();
   const text = (
     <ThemedText
@@ -45,7 +49,7 @@ export function UnitChip({ fieldLabel, symbol, onPress }: Props): ReactElement {
       </View>
     </TouchTarget>
   );
-}
+});
 
 const useStyles = createStyleHook(colors => ({
   suffix: { paddingLeft: SPACING.xs, paddingRight: SPACING.md },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import type { IconName } from '../components/Icon';
 import { Icon } from '../components/Icon';
@@ -18,13 +18,13 @@ type Props = {
   onPress: () => void;
 };
 
-export function HeaderButton({
+export const HeaderButton = memo(function HeaderButton({
   icon,
   label,
   accessibilityLabel = label,
   hasTrailingIcon = false,
   onPress,
-}: Props): ReactElement {
+}: Props) {
   const hasLabel = label !== undefined;
   return (
     <TouchTarget
@@ -50,7 +50,7 @@ export function HeaderButton({
       )}
     </TouchTarget>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -54,7 +54,7 @@ export function ScreenLayout({
       <ScreenHeader
         title={title}
         subtitle={subtitle}
-        onBack={isTab ? undefined : () => navigation.goBack()}
+        onBack={isTab ? undefined : navigation.goBack}
         actions={actions}
       >
         {summary && <HeaderSummary summary={summary} isCompact={isCompact} />}

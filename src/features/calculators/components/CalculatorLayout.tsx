@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useNumberFormat } from '../../../shared/formatting/useNumberFormat';
+import { useStableHandler } from '../../../shared/hooks/useStableHandler';
 import { HeaderButton } from '../../../shared/layout/HeaderButton';
 import { ScreenLayout } from '../../../shared/layout/ScreenLayout';
 import { useSharing } from '../../../shared/services/useSharing';
@@ -25,6 +26,9 @@ export function CalculatorLayout({
   const numberFormat = useNumberFormat();
   const { shareText } = useSharing();
   const { title } = calculator;
+  const share = useStableHandler(() =>
+    shareText(formatReport(title, summary, getReport(), numberFormat)),
+  );
   return (
     <ScreenLayout
       title={title}
@@ -35,9 +39,7 @@ export function CalculatorLayout({
           <HeaderButton
             icon="share"
             accessibilityLabel="Share"
-            onPress={() =>
-              shareText(formatReport(title, summary, getReport(), numberFormat))
-            }
+            onPress={share}
           />
         </>
       }

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FigureContainer } from '../../../shared/components/FigureContainer';
 import { FigureValue } from '../../../shared/components/FigureValue';
 import { IconButton } from '../../../shared/components/IconButton';
 import { ThemedText } from '../../../shared/components/ThemedText';
+import { TouchTarget } from '../../../shared/components/TouchTarget';
 import { NumberField } from '../../../shared/fields/NumberField';
 import type { Figure } from '../../../shared/formatting/Figure';
+import { describeFigure } from '../../../shared/formatting/Figure';
+import { useStableHandler } from '../../../shared/hooks/useStableHandler';
 import {
   LARGE_TOUCH_TARGET_SIZE,
   SPACING,
@@ -14,23 +16,43 @@ import {
 import type { Chemical } from '../inputs/cleanRateInputs';
 import { getChemicalForm, switchChemicalForm } from '../inputs/cleanRateInputs';
 
-type ControlProps = {
+type InputProps = {
   chemical: Chemical;
   name: string;
   onChange: (chemical: Chemical) => void;
   onEdit: (chemical: Chemical, name: string) => void;
 };
 
-/** Memoized apart from the rate, which follows every keystroke in the slurry. */
+type ControlProps = InputProps & { onCycleUnit: () => void };
+
+/**
+ * All of the row but the rate, which changes in up to 20 rows on each keystroke
+ * in the slurry fields, and is drawn over the name's button.
+ */
 const ChemicalControls = memo(function ChemicalControls({
   chemical,
   name,
   onChange,
   onEdit,
+  onCycleUnit,
 }: ControlProps) {
   const { loading } = chemical;
   return (
-    <>
+    <View style={styles.row}>
+      <TouchTarget
+        aria-label={`Change the unit of ${name} rate`}
+        onPress={onCycleUnit}
+        style={styles.name}
+      >
+        <ThemedText
+          variant="caption"
+          color="secondaryText"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+        >
+          {name}
+        </ThemedText>
+      </TouchTarget>
       <View style={styles.loading}>
         <NumberField
           definition={{
@@ -50,26 +72,31 @@ const ChemicalControls = memo(function ChemicalControls({
         accessibilityLabel={`Rename or remove ${name}`}
         onPress={() => onEdit(chemical, name)}
       />
-    </>
+    </View>
   );
 });
 
 export function ChemicalRow({
   rate,
-  ...controlProps
-}: ControlProps & { rate: Figure }): ReactElement {
+  ...inputProps
+}: InputProps & { rate: Figure }): ReactElement {
+  const onCycleUnit = useStableHandler(rate.onCycleUnit);
   return (
-    <View style={styles.row}>
-      <FigureContainer figure={rate} style={styles.rate}>
-        <ThemedText variant="caption" color="secondaryText">
-          {controlProps.name}
-        </ThemedText>
+    <>
+      <ChemicalControls {...inputProps} onCycleUnit={onCycleUnit} />
+      <View
+        accessible
+        role="group"
+        aria-label={describeFigure(rate)}
+        style={styles.rate}
+      >
         <FigureValue figure={rate} variant="figure" />
-      </FigureContainer>
-      <ChemicalControls {...controlProps} />
-    </View>
+      </View>
+    </>
   );
 }
+
+const NAME_WIDTH = '42%';
 
 const styles = StyleSheet.create({
   row: {
@@ -78,10 +105,18 @@ const styles = StyleSheet.create({
     marginRight: -SPACING.md,
     paddingVertical: SPACING.sm,
   },
-  rate: {
-    flex: 1,
-    minHeight: LARGE_TOUCH_TARGET_SIZE,
-    marginRight: SPACING.sm,
+  name: {
+    width: NAME_WIDTH,
+    height: LARGE_TOUCH_TARGET_SIZE,
+    justifyContent: 'flex-start',
+    paddingTop: SPACING.xs,
+    paddingRight: SPACING.sm,
   },
-  loading: { flex: 1.1 },
+  loading: { flex: 1 },
+  rate: {
+    position: 'absolute',
+    top: SPACING.xxxl,
+    width: NAME_WIDTH,
+    pointerEvents: 'none',
+  },
 });

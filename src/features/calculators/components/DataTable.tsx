@@ -1,10 +1,14 @@
 import type { ReactElement } from 'react';
 import { memo } from 'react';
-import { View } from 'react-native';
-import { ThemedText } from '../../../shared/components/ThemedText';
+import { Text, View } from 'react-native';
+import {
+  SHRINK_PROPS,
+  ThemedText,
+} from '../../../shared/components/ThemedText';
 import { TouchTarget } from '../../../shared/components/TouchTarget';
 import { RADIUS, SPACING } from '../../../shared/theme/metrics';
 import { createStyleHook } from '../../../shared/theme/theme';
+import { TYPOGRAPHY } from '../../../shared/theme/typography';
 
 export type TableColumn = { title: string; unit: string };
 
@@ -13,8 +17,6 @@ export type TableRow = {
   isHighlighted: boolean;
   onPress?: () => void;
 };
-
-export type Table = { columns: TableColumn[]; rows: TableRow[] };
 
 type RowProps = TableRow & { label: string; isRuled: boolean };
 
@@ -42,19 +44,20 @@ const Row = memo(function Row({
     isRuled && styles.ruled,
     isHighlighted && styles.highlighted,
   ];
+  const cellStyle = [
+    styles.figure,
+    cells.length > MAX_FULL_SIZE_COLUMN_COUNT && styles.dense,
+    isHighlighted && styles.highlightedFigure,
+  ];
+  // Plain `Text`, since most cells of a ramp render on every keystroke.
   const content = cells.map((cell, index) => (
-    <ThemedText
+    <Text
       key={index}
-      variant="smallFigure"
-      color={isHighlighted ? 'accentText' : 'text'}
-      shrinksToFit
-      style={[
-        index === 0 ? styles.firstCell : styles.cell,
-        cells.length > MAX_FULL_SIZE_COLUMN_COUNT && styles.denseCell,
-      ]}
+      {...SHRINK_PROPS}
+      style={[cellStyle, index === 0 ? styles.firstCell : styles.cell]}
     >
       {cell}
-    </ThemedText>
+    </Text>
   ));
   return onPress ? (
     <TouchTarget
@@ -100,7 +103,9 @@ export function TableHeading({
   );
 }
 
-type Props = Table & {
+type Props = {
+  columns: TableColumn[];
+  rows: TableRow[];
   /** For a screen that pins the heading in its header. */
   hidesHeading?: boolean;
 };
@@ -152,5 +157,7 @@ const useStyles = createStyleHook(colors => ({
   },
   firstCell: { flex: 0.7 },
   cell: { flex: 1, textAlign: 'right' },
-  denseCell: { fontSize: 14 },
+  figure: { ...TYPOGRAPHY.smallFigure, color: colors.text },
+  dense: { fontSize: 14 },
+  highlightedFigure: { color: colors.accentText },
 }));

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../../shared/components/Icon';
 import { Panel } from '../../../shared/components/Panel';
@@ -40,27 +40,41 @@ function FormulaContent({ getFormula, getReport }: Props): ReactElement {
   );
 }
 
-export function FormulaPanel(props: Props): ReactElement {
+type ToggleProps = {
+  isExpanded: boolean;
+  onChange: (isExpanded: boolean) => void;
+};
+
+const FormulaToggle = memo(function FormulaToggle({
+  isExpanded,
+  onChange,
+}: ToggleProps) {
   const styles = useStyles();
+  return (
+    <TouchTarget
+      aria-label="Formula"
+      aria-expanded={isExpanded}
+      onPress={() => onChange(!isExpanded)}
+      style={styles.toggle}
+    >
+      <Icon name="book-open" size={15} color="accentText" />
+      <ThemedText
+        variant="sectionHeading"
+        color="accentText"
+        style={styles.title}
+      >
+        Formula
+      </ThemedText>
+      <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />
+    </TouchTarget>
+  );
+});
+
+export function FormulaPanel(props: Props): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <Panel>
-      <TouchTarget
-        aria-label="Formula"
-        aria-expanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
-        style={styles.toggle}
-      >
-        <Icon name="book-open" size={15} color="accentText" />
-        <ThemedText
-          variant="sectionHeading"
-          color="accentText"
-          style={styles.title}
-        >
-          Formula
-        </ThemedText>
-        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />
-      </TouchTarget>
+      <FormulaToggle isExpanded={isExpanded} onChange={setIsExpanded} />
       {isExpanded && <FormulaContent {...props} />}
     </Panel>
   );

@@ -1,12 +1,12 @@
 import type { Salt } from '../../../domain/reference/salts';
 import { SALTS } from '../../../domain/reference/salts';
-import type { Segment } from '../../../shared/components/SegmentedControl';
+import type { Choice } from '../../../shared/components/RadioOption';
 
 export function getSaltLabel(salt: Salt): string {
   return salt.replace('2', '₂');
 }
 
-export const SALT_SEGMENTS: Segment<Salt>[] = SALTS.map(salt => ({
+export const SALT_SEGMENTS: Choice<Salt>[] = SALTS.map(salt => ({
   value: salt,
   label: getSaltLabel(salt),
   accessibilityLabel: salt,

@@ -7,10 +7,11 @@ import { ThemedText } from '../../../shared/components/ThemedText';
 import { NumberField } from '../../../shared/fields/NumberField';
 import { SliderField } from '../../../shared/fields/SliderField';
 import { Stepper } from '../../../shared/fields/Stepper';
+import { useStableHandler } from '../../../shared/hooks/useStableHandler';
 import { SPACING } from '../../../shared/theme/metrics';
 import { CalculatorLayout } from '../components/CalculatorLayout';
-import { DataTable } from '../components/DataTable';
 import { DeviationMeter } from '../components/DeviationMeter';
+import { RampTable } from '../components/RampTable';
 import { AUGER_CALCULATOR, AUGER_COUNT_SCALE } from '../inputs/augerInputs';
 import { getAugerScale } from '../inputs/augerScales';
 import { useAugerViewModel } from '../viewmodels/useAugerViewModel';
@@ -29,6 +30,10 @@ export function AugerScreen(): ReactElement {
   const rateField =
     rateBasis === 'clean' ? fields.cleanRate : fields.slurryRate;
   const otherBasis = rateBasis === 'clean' ? 'slurry' : 'clean';
+  const switchRateBasis = useStableHandler(() =>
+    viewModel.setRateBasis(otherBasis),
+  );
+  const setAugerCount = useStableHandler(viewModel.setAugerCount);
   return (
     <CalculatorLayout calculator={AUGER_CALCULATOR} viewModel={viewModel}>
       <Panel>
@@ -41,7 +46,7 @@ export function AugerScreen(): ReactElement {
             <LinkButton
               label={`Use ${otherBasis} rate`}
               icon="repeat"
-              onPress={() => viewModel.setRateBasis(otherBasis)}
+              onPress={switchRateBasis}
             />
           </View>
           <AugerSlider {...rateField} labelPosition="none" />
@@ -52,7 +57,7 @@ export function AugerScreen(): ReactElement {
           label="Augers running"
           value={augerCount}
           scale={AUGER_COUNT_SCALE}
-          onChange={viewModel.setAugerCount}
+          onChange={setAugerCount}
         />
       </Panel>
       <Panel
@@ -79,7 +84,7 @@ export function AugerScreen(): ReactElement {
           <ThemedText variant="caption" color="secondaryText">
             {`With the ${rateBasis} rate held constant.`}
           </ThemedText>
-          <DataTable {...rampTable} />
+          <RampTable {...rampTable} />
         </Panel>
       )}
     </CalculatorLayout>

@@ -5,8 +5,8 @@ import { Panel } from '../../../shared/components/Panel';
 import { ThemedText } from '../../../shared/components/ThemedText';
 import { NumberField } from '../../../shared/fields/NumberField';
 import { CalculatorLayout } from '../components/CalculatorLayout';
-import { DataTable } from '../components/DataTable';
 import { PressureRampChart } from '../components/PressureRampChart';
+import { RampTable } from '../components/RampTable';
 import { SLURRY_CALCULATOR } from '../inputs/slurryInputs';
 import { useSlurryViewModel } from '../viewmodels/useSlurryViewModel';
 
@@ -40,7 +40,7 @@ export function SlurryScreen(): ReactElement {
             {viewModel.scopeNote}
           </ThemedText>
           {rampChart && <PressureRampChart {...rampChart} />}
-          <DataTable {...rampTable} />
+          <RampTable {...rampTable} />
         </Panel>
       )}
     </CalculatorLayout>

@@ -3,7 +3,7 @@ import { COMMON_HCL_STRENGTHS } from '../../../domain/reference/hcl';
 import type { Salt } from '../../../domain/reference/salts';
 import { QUANTITIES } from '../../../domain/units/quantities';
 import type { Notice } from '../../../shared/components/Notice';
-import type { Segment } from '../../../shared/components/SegmentedControl';
+import type { Choice } from '../../../shared/components/RadioOption';
 import type { NumberFieldProps } from '../../../shared/fields/NumberField';
 import { writeFieldValue } from '../../../shared/fields/useEntryFields';
 import type { Figure } from '../../../shared/formatting/Figure';
@@ -29,7 +29,7 @@ type AcidBrineViewModel = CalculatorViewModel & {
   setSalt(salt: Salt): void;
   fields: Record<keyof typeof ACID_BRINE_FIELDS, NumberFieldProps>;
   /** Each choice's value is its SG. */
-  acidShortcuts: Segment<number>[];
+  acidShortcuts: Choice<number>[];
   acidSg: number | null;
   setAcidSg(sg: number): void;
   composition: { acidFraction: number; acid: string; brine: string } | null;

@@ -8,7 +8,7 @@ import type { UnitId } from '../../../domain/units/units';
 import { UNITS } from '../../../domain/units/units';
 import type { EntryField } from '../../../shared/fields/useEntryFields';
 import type { ResultFormat } from '../../../shared/formatting/resultFormat';
-import type { Table } from '../components/DataTable';
+import type { Ramp } from '../components/RampTable';
 import type { Deviation } from '../components/DeviationMeter';
 import { describeAugerFormula } from '../formulas/augerFormula';
 import type { AugerInputs } from '../inputs/augerInputs';
@@ -35,7 +35,7 @@ type AugerViewModel = CalculatorViewModel & {
   hasActualSpeed: boolean;
   clearActualSpeed(): void;
   deviation: Deviation | null;
-  rampTable: Table | null;
+  rampTable: Ramp | null;
 };
 
 const RAMP_STEP_PPA = 0.25;
@@ -82,7 +82,7 @@ function createRampTable(
   { setup, required, augerCount }: AugerResults,
   unit: UnitId,
   format: ResultFormat,
-): Table | null {
+): Ramp | null {
   if (setup === null || required === null || required.concentrationPpa === 0) {
     return null;
   }
@@ -98,14 +98,15 @@ function createRampTable(
       { title: 'Sand rate', unit: format.getSymbol(massRate) },
       { title: augerCount === 1 ? 'Speed' : 'Each auger', unit: 'RPM' },
     ],
-    rows: steps.map((step, index) => ({
-      cells: [
-        formatRampStep(step.concentrationPpa, unit, format.numberFormat),
-        format.formatValue(step.sandRateLbPerMin, massRate),
-        format.formatValue(step.rpmPerAuger, speed, 1),
-      ],
-      isHighlighted: index === steps.length - 1,
-    })),
+    stepCount: steps.length,
+    listCells: startIndex =>
+      steps
+        .slice(startIndex)
+        .map(step => [
+          formatRampStep(step.concentrationPpa, unit, format.numberFormat),
+          format.formatValue(step.sandRateLbPerMin, massRate),
+          format.formatValue(step.rpmPerAuger, speed, 1),
+        ]),
   };
 }
 
@@ -125,7 +126,9 @@ export function useAugerViewModel(): AugerViewModel {
     setRateBasis: rateBasis => updateInputs({ rateBasis }),
     augerCount: inputs.augerCount,
     setAugerCount: augerCount => updateInputs({ augerCount }),
-    actualSpeedStartRpm: Math.min(requiredRpm, AUGER_FIELDS.actualSpeed.max),
+    actualSpeedStartRpm:
+      results.readings.actualSpeed.value ??
+      Math.min(requiredRpm, AUGER_FIELDS.actualSpeed.max),
     actualSpeedError: describeActualSpeedError(results, format),
     hasActualSpeed: results.readings.actualSpeed.status !== 'empty',
     clearActualSpeed: () =>

@@ -7,6 +7,7 @@ import type { NumberFieldProps } from '../../../shared/fields/NumberField';
 import { writeFieldValue } from '../../../shared/fields/useEntryFields';
 import type { Figure } from '../../../shared/formatting/Figure';
 import type { ResultFormat } from '../../../shared/formatting/resultFormat';
+import { useStableHandler } from '../../../shared/hooks/useStableHandler';
 import type { Option } from '../../../shared/overlays/OptionSheet';
 import { useDialogs } from '../../../shared/overlays/useDialogs';
 import type { Wellbore } from '../components/Wellbore';
@@ -113,8 +114,9 @@ export function useScreenoutViewModel(): ScreenoutViewModel {
     wellShape: inputs.wellShape,
     setWellShape: wellShape => updateInputs({ wellShape }),
     usesFlush,
-    toggleFlush: () =>
+    toggleFlush: useStableHandler(() =>
       updateInputs({ proppantSource: usesFlush ? 'typed' : 'flush' }),
+    ),
     flushFigures,
     async pickCasing() {
       const size = await choose('Casing sizes', {

@@ -8,7 +8,8 @@ import type { UnitId } from '../../../domain/units/units';
 import { UNITS } from '../../../domain/units/units';
 import type { EntryField } from '../../../shared/fields/useEntryFields';
 import type { ResultFormat } from '../../../shared/formatting/resultFormat';
-import type { Table } from '../components/DataTable';
+import { useStableHandler } from '../../../shared/hooks/useStableHandler';
+import type { Ramp } from '../components/RampTable';
 import type { PressureRamp } from '../components/PressureRampChart';
 import { describeSlurryFormula } from '../formulas/slurryFormula';
 import { SLURRY_CALCULATOR, SLURRY_FIELDS } from '../inputs/slurryInputs';
@@ -23,7 +24,7 @@ type SlurryViewModel = CalculatorViewModel & {
   hasForecast: boolean;
   toggleForecast(): void;
   rampChart: PressureRamp | null;
-  rampTable: Table | null;
+  rampTable: Ramp | null;
   scopeNote: string;
 };
 
@@ -47,7 +48,7 @@ function createRampTable(
   { isRise, cleanSurfacePressurePsi }: SlurryResults,
   unit: UnitId,
   format: ResultFormat,
-): Table {
+): Ramp {
   const { fluidDensity, pressure } = QUANTITIES;
   const pressureUnit = format.getSymbol(pressure);
   const formatPressure = (psi: number): string =>
@@ -74,16 +75,17 @@ function createRampTable(
         ? []
         : [{ title: 'Surface', unit: pressureUnit }]),
     ],
-    rows: steps.map((step, index) => ({
-      cells: [
-        formatRampStep(step.concentrationPpa, unit, format.numberFormat),
-        format.formatValue(step.densityPpg, fluidDensity),
-        formatPressure(step.hydrostaticPsi),
-        formatPressure(step.surfacePressureChange.magnitudePsi),
-        ...listForecastCells(step),
-      ],
-      isHighlighted: index === steps.length - 1,
-    })),
+    stepCount: steps.length,
+    listCells: startIndex =>
+      steps
+        .slice(startIndex)
+        .map(step => [
+          formatRampStep(step.concentrationPpa, unit, format.numberFormat),
+          format.formatValue(step.densityPpg, fluidDensity),
+          formatPressure(step.hydrostaticPsi),
+          formatPressure(step.surfacePressureChange.magnitudePsi),
+          ...listForecastCells(step),
+        ]),
   };
 }
 
@@ -123,7 +125,9 @@ export function useSlurryViewModel(): SlurryViewModel {
     summary: summarizeSlurry(results, format),
     fields,
     hasForecast,
-    toggleForecast: () => updateInputs({ hasForecast: !hasForecast }),
+    toggleForecast: useStableHandler(() =>
+      updateInputs({ hasForecast: !hasForecast }),
+    ),
     rampChart: createRampChart(steps, results, unit, format),
     rampTable: results.column && createRampTable(steps, results, unit, format),
     scopeNote: SCOPE_NOTE,
