@@ -86,5 +86,5 @@ const styles = StyleSheet.create({
   totalRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   total: { flex: 1, textAlign: 'right' },
   parts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  part: { flexGrow: 1, minWidth: '26%', maxWidth: '100%' },
+  part: { flexGrow: 1, minWidth: 64, maxWidth: '100%' },
 });

@@ -135,12 +135,8 @@ export function useDayEditorViewModel(
     summary: {
       main: money.createFigure('Total for the day', calculateTotalPay(dayLog)),
       details: [
-        {
-          label: 'Stage bonus',
-          text: money.format(dayLog.bonusMinor),
-          unit: '',
-        },
-        { label: 'Day pay', text: money.format(dayLog.dayPayMinor), unit: '' },
+        money.createShortFigure('Stage bonus', dayLog.bonusMinor),
+        money.createShortFigure('Day pay', dayLog.dayPayMinor),
       ],
     },
     bonusBreakdown: describeBonus(dayLog, money),
