@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   addStages,
   fillFields,
@@ -51,6 +51,22 @@ describe('a new day', () => {
     await pressButtons('Log today');
 
     expect(screen.getByText('$100 + $150 + 3 × $200')).toBeOnTheScreen();
+  });
+
+  it('counts stages up while the button is held', async () => {
+    await openBonus([]);
+    await pressButtons('Log today');
+    fireEvent(
+      screen.getByRole('button', { name: 'Increase Stages pumped' }),
+      'longPress',
+    );
+    for (let repeatCount = 0; repeatCount < 3; repeatCount += 1) {
+      await act(() => jest.advanceTimersByTimeAsync(110));
+    }
+
+    expect(
+      screen.getByRole('adjustable', { name: 'Stages pumped' }),
+    ).toHaveAccessibilityValue({ text: '4 stages' });
   });
 
   it('goes on yesterday for a night shift', async () => {

@@ -107,6 +107,12 @@ describe('a copy of the first profile', () => {
     ]);
   });
 
+  it('keeps the lowered limits while another field is blank', () => {
+    fillFields({ 'Plunger diameter': '5', Stroke: '' });
+
+    expect(getField('Gear 1 limit')).toHaveDisplayValue('9900');
+  });
+
   it('saves the lowered limits', async () => {
     fillFields({ 'Plunger diameter': '5' });
     await pressButtons('Save profile');

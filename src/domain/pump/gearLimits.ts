@@ -40,8 +40,7 @@ export function calculateGearLimit(
  * typed above the rule survives an edit that does not tighten the rule.
  *
  * Gears are matched by index, and every number in both profiles must be within
- * `PUMP_PROFILE_LIMITS`. Lowering cannot be undone by a later edit, so apply it
- * to a finished edit: the "2" on the way to "2250" HHP would lower every limit.
+ * `PUMP_PROFILE_LIMITS`.
  */
 export function lowerGearLimits({
   previousProfile,

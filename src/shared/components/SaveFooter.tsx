@@ -28,7 +28,7 @@ export function SaveFooter({
   hasFailed,
   hasInvalidFields = false,
 }: Props): ReactElement {
-  function save(): void {
+  function submitForm(): void {
     // Blurs the focused field, which holds its error back until then.
     Keyboard.dismiss();
     onSave();
@@ -52,7 +52,7 @@ export function SaveFooter({
             label={label}
             icon="check"
             isBusy={isSaving}
-            onPress={save}
+            onPress={submitForm}
           />
         </Columns>
       </DoubleTapGuard>

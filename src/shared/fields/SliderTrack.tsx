@@ -35,25 +35,24 @@ export function SliderTrack({
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
 
-  function slideTo({ x }: { x: number }): void {
+  function getStepIndexAt(x: number): number {
     const fraction = (x - THUMB_SIZE / 2) / (width - THUMB_SIZE);
-    const nextStepIndex = Math.round(
-      Math.min(Math.max(fraction, 0), 1) * stepCount,
-    );
-    if (nextStepIndex !== stepIndex) {
-      onChange(nextStepIndex);
-    }
+    return Math.round(Math.min(Math.max(fraction, 0), 1) * stepCount);
   }
 
   const drag = usePanGesture({
     testID,
     activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
     failOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
-    onUpdate: slideTo,
+    onUpdate: ({ x }) => {
+      if (getStepIndexAt(x) !== stepIndex) {
+        onChange(getStepIndexAt(x));
+      }
+    },
   });
   const tap = useTapGesture({
     maxDistance: DRAG_THRESHOLD,
-    onActivate: slideTo,
+    onActivate: ({ x }) => onChange(getStepIndexAt(x)),
   });
 
   return (

@@ -1,7 +1,8 @@
-import { memo, useEffect, useEffectEvent, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import type { IconName } from '../components/Icon';
 import { Icon } from '../components/Icon';
 import { TouchTarget } from '../components/TouchTarget';
+import { useStableHandler } from '../hooks/useStableHandler';
 import { LARGE_TOUCH_TARGET_SIZE, RADIUS } from '../theme/metrics';
 import { createStyleHook } from '../theme/theme';
 
@@ -28,7 +29,8 @@ export const StepButton = memo(function StepButton({
 }: Props) {
   const styles = useStyles();
   const [isHeld, setIsHeld] = useState(false);
-  const repeatStep = useEffectEvent(onStep);
+  // Not `useEffectEvent`: React 19.2 never updates it inside `memo`.
+  const repeatStep = useStableHandler(onStep);
 
   // A button that becomes disabled while held may get no release event.
   if (isHeld && isDisabled) {
@@ -41,7 +43,7 @@ export const StepButton = memo(function StepButton({
     }
     const timer = setInterval(() => repeatStep(), REPEAT_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [isHeld]);
+  }, [isHeld, repeatStep]);
 
   return (
     <TouchTarget

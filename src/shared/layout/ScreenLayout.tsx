@@ -3,7 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Panel } from '../components/Panel';
-import { CONTENT_COLUMN, SPACING } from '../theme/metrics';
+import { ThemedText } from '../components/ThemedText';
+import { CONTENT_COLUMN, SPACING, TOUCH_TARGET_SIZE } from '../theme/metrics';
 import { createStyleHook } from '../theme/theme';
 import { FormScrollView } from './FormScrollView';
 import { HeaderSummary } from './HeaderSummary';
@@ -68,7 +69,13 @@ export function ScreenLayout({
           {isSpaceLimited && summary && summary.details.length > 0 && (
             <Panel>
               <View style={styles.details}>
-                <SummaryDetails figures={summary.details} />
+                {summary.alert ? (
+                  <ThemedText variant="caption" color="dangerText">
+                    {summary.alert.message}
+                  </ThemedText>
+                ) : (
+                  <SummaryDetails figures={summary.details} />
+                )}
               </View>
             </Panel>
           )}
@@ -89,7 +96,11 @@ export function ScreenLayout({
 const useStyles = createStyleHook(colors => ({
   screen: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
-  details: { marginVertical: -SPACING.sm },
+  details: {
+    minHeight: TOUCH_TARGET_SIZE,
+    justifyContent: 'center',
+    marginVertical: -SPACING.sm,
+  },
   footer: { borderTopWidth: 1, borderTopColor: colors.border },
   footerContent: {
     ...CONTENT_COLUMN,

@@ -16,7 +16,7 @@ export function useSharing(): Sharing {
   const services = useServices();
   const showToast = useToast();
   return useMemo(() => {
-    async function share(operation: () => Promise<unknown>): Promise<void> {
+    async function runShare(operation: () => Promise<unknown>): Promise<void> {
       try {
         await operation();
       } catch {
@@ -24,9 +24,9 @@ export function useSharing(): Sharing {
       }
     }
     return {
-      shareText: text => share(() => services.shareText(text)),
+      shareText: text => runShare(() => services.shareText(text)),
       shareFile: createFile =>
-        share(async () => services.shareFile(await createFile())),
+        runShare(async () => services.shareFile(await createFile())),
     };
   }, [services, showToast]);
 }

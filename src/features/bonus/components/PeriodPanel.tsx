@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Totals } from '../../../domain/bonus/totals';
 import { Icon } from '../../../shared/components/Icon';
 import { Panel } from '../../../shared/components/Panel';
+import { RowGroup } from '../../../shared/components/RowGroup';
 import { ThemedText } from '../../../shared/components/ThemedText';
 import { TouchTarget } from '../../../shared/components/TouchTarget';
 import { formatCount } from '../../../shared/formatting/formatCount';
@@ -34,9 +35,11 @@ export function PeriodPanel({ title, totals, onPress }: Props): ReactElement {
         </ThemedText>
         {onPress && <Icon name="chevron-right" />}
       </View>
-      {totals.map(entry => (
-        <TotalsBlock key={entry.currency} totals={entry} />
-      ))}
+      <RowGroup>
+        {totals.map(entry => (
+          <TotalsBlock key={entry.currency} totals={entry} />
+        ))}
+      </RowGroup>
     </Panel>
   );
   if (!onPress) {

@@ -56,7 +56,7 @@ export function TotalsBlock({ totals }: { totals: Totals }): ReactElement {
         ]}
       />
       <View style={styles.parts}>
-        <View style={styles.part}>
+        <View style={styles.stages}>
           <ThemedText variant="caption" color="secondaryText">
             Stages
           </ThemedText>
@@ -82,9 +82,10 @@ export function TotalsBlock({ totals }: { totals: Totals }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  block: { gap: SPACING.sm },
+  block: { gap: SPACING.sm, paddingVertical: SPACING.md },
   totalRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   total: { flex: 1, textAlign: 'right' },
-  parts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  part: { flexGrow: 1, minWidth: 64, maxWidth: '100%' },
+  parts: { flexDirection: 'row', gap: SPACING.sm },
+  stages: { flex: 2 },
+  part: { flex: 5 },
 });

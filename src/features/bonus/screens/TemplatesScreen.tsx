@@ -75,7 +75,7 @@ export function TemplatesScreen({
       {!query.data && <QueryStatus query={query} />}
       {query.data?.length === 0 && <FirstScheduleState />}
       {renderGroup(
-        'In use',
+        'Active',
         'layers',
         templates.filter(({ archivedAt }) => archivedAt === null),
       )}

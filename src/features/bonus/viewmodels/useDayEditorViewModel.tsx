@@ -74,7 +74,7 @@ export function useDayEditorViewModel(
   const { write, isWriting, hasFailed } = useRepositoryWrite();
   const dayDraft = useDayDraft(source);
   const { draft, updateDraft, dayLog } = dayDraft;
-  const leave = useDiscardGuard(dayDraft.hasUnsavedChanges);
+  const leaveScreen = useDiscardGuard(dayDraft.hasUnsavedChanges);
   const money = createMoneyFormat(dayLog.currency, numberFormat);
   const noteError = findTextError(noteSchema, dayLog.note);
   const dateLabel = formatDate(draft.date, 'weekday');
@@ -181,13 +181,13 @@ export function useDayEditorViewModel(
     },
     async saveDay() {
       if (await storeDayLog()) {
-        leave();
+        leaveScreen();
       }
     },
     async saveAndOpenNextDay() {
       if (await storeDayLog()) {
         const date = addCalendarDays(draft.date, 1);
-        leave(() =>
+        leaveScreen(() =>
           navigation.replace('DayEditor', {
             date,
             mode: 'edit',
@@ -212,7 +212,7 @@ export function useDayEditorViewModel(
       );
       if (result.status === 'done') {
         showToast({ message: `Deleted ${savedDateLabel}` });
-        leave();
+        leaveScreen();
       }
     },
   };

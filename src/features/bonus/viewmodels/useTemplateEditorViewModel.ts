@@ -102,12 +102,12 @@ export function useTemplateEditorViewModel(
       .map(({ template }) => template.name),
   );
   const { form, setForm, submitForm, hasUnsavedChanges } = formState;
-  const leave = useDiscardGuard(hasUnsavedChanges);
+  const leaveScreen = useDiscardGuard(hasUnsavedChanges);
 
   const openDuplicate = (): void =>
     navigation.replace('TemplateEditor', { templateId: id, isDuplicate: true });
   const leaveForRecalculation = (): void =>
-    leave(() => navigation.replace('Recalculate', { templateId: id }));
+    leaveScreen(() => navigation.replace('Recalculate', { templateId: id }));
 
   /** Resolves to the stored template, or null if it is invalid or not stored. */
   async function storeTemplate(): Promise<Template | null> {
@@ -137,7 +137,7 @@ export function useTemplateEditorViewModel(
       leaveForRecalculation();
     } else {
       showToast({ message: `Saved “${template.name}”` });
-      leave();
+      leaveScreen();
     }
   }
 
@@ -209,7 +209,7 @@ export function useTemplateEditorViewModel(
     writer,
     openDuplicate,
     recalculate,
-    leave,
+    leaveScreen,
   });
 
   return {

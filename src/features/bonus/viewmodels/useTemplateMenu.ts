@@ -12,7 +12,7 @@ type Editor = {
   writer: RepositoryWriter;
   openDuplicate(): void;
   recalculate(): Promise<void>;
-  leave(): void;
+  leaveScreen(): void;
 };
 
 /** Returns the function that opens the template editor's menu. */
@@ -21,7 +21,7 @@ export function useTemplateMenu({
   writer,
   openDuplicate,
   recalculate,
-  leave,
+  leaveScreen,
 }: Editor): () => Promise<void> {
   const { getNow } = useServices();
   const { confirm, choose } = useDialogs();
@@ -80,7 +80,7 @@ export function useTemplateMenu({
     );
     if (result.status === 'done' && result.value === 'deleted') {
       showToast({ message: `Deleted “${template.name}”` });
-      leave();
+      leaveScreen();
     }
   }
 

@@ -26,7 +26,7 @@ export function CalculatorLayout({
   const numberFormat = useNumberFormat();
   const { shareText } = useSharing();
   const { title } = calculator;
-  const share = useStableHandler(() =>
+  const shareReport = useStableHandler(() =>
     shareText(formatReport(title, summary, getReport(), numberFormat)),
   );
   return (
@@ -39,7 +39,7 @@ export function CalculatorLayout({
           <HeaderButton
             icon="share"
             accessibilityLabel="Share"
-            onPress={share}
+            onPress={shareReport}
           />
         </>
       }

@@ -37,7 +37,7 @@ export function ChemicalNameForm({
   const [name, setName] = useState(initialName);
   const error = findTextError(chemicalNameSchema, name.trim());
 
-  function submit(): void {
+  function submitForm(): void {
     if (error === undefined) {
       onClose({ action: 'rename', name: name.trim() });
     }
@@ -50,7 +50,7 @@ export function ChemicalNameForm({
         value={name}
         onChangeText={setName}
         error={error}
-        onSubmit={submit}
+        onSubmit={submitForm}
       />
       <ChoiceChips
         label="Common names"
@@ -65,7 +65,7 @@ export function ChemicalNameForm({
           variant="secondary"
           onPress={() => onClose({ action: 'remove' })}
         />
-        <ActionButton label="Done" icon="check" onPress={submit} />
+        <ActionButton label="Done" icon="check" onPress={submitForm} />
       </Columns>
     </SheetBody>
   );

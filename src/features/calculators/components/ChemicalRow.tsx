@@ -48,6 +48,7 @@ const ChemicalControls = memo(function ChemicalControls({
           variant="caption"
           color="secondaryText"
           numberOfLines={1}
+          ellipsizeMode="middle"
           maxFontSizeMultiplier={1.2}
         >
           {name}

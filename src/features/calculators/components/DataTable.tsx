@@ -31,6 +31,35 @@ function areRowsEqual(previous: RowProps, next: RowProps): boolean {
   );
 }
 
+type CellProps = {
+  text: string;
+  isFirst: boolean;
+  isDense: boolean;
+  isHighlighted: boolean;
+};
+
+const Cell = memo(function Cell({
+  text,
+  isFirst,
+  isDense,
+  isHighlighted,
+}: CellProps) {
+  const styles = useStyles();
+  return (
+    <Text
+      {...SHRINK_PROPS}
+      style={[
+        styles.figure,
+        isFirst ? styles.firstCell : styles.cell,
+        isDense && styles.dense,
+        isHighlighted && styles.highlightedFigure,
+      ]}
+    >
+      {text}
+    </Text>
+  );
+});
+
 const Row = memo(function Row({
   cells,
   label,
@@ -44,20 +73,15 @@ const Row = memo(function Row({
     isRuled && styles.ruled,
     isHighlighted && styles.highlighted,
   ];
-  const cellStyle = [
-    styles.figure,
-    cells.length > MAX_FULL_SIZE_COLUMN_COUNT && styles.dense,
-    isHighlighted && styles.highlightedFigure,
-  ];
-  // Plain `Text`, since most cells of a ramp render on every keystroke.
-  const content = cells.map((cell, index) => (
-    <Text
+  const isDense = cells.length > MAX_FULL_SIZE_COLUMN_COUNT;
+  const content = cells.map((text, index) => (
+    <Cell
       key={index}
-      {...SHRINK_PROPS}
-      style={[cellStyle, index === 0 ? styles.firstCell : styles.cell]}
-    >
-      {cell}
-    </Text>
+      text={text}
+      isFirst={index === 0}
+      isDense={isDense}
+      isHighlighted={isHighlighted}
+    />
   ));
   return onPress ? (
     <TouchTarget

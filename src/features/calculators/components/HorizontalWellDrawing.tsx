@@ -3,12 +3,12 @@ import { Line, Path } from 'react-native-svg';
 import { Chart, ChartLabel } from '../../../shared/components/Chart';
 import { useTheme } from '../../../shared/theme/theme';
 import { DepthCallout } from './DepthCallout';
+import { SURFACE_Y, SurfaceLine } from './SurfaceLine';
 import type { Wellbore } from './Wellbore';
 
 type Props = Wellbore & { heelDepthFt: number };
 
 const HEIGHT = 236;
-const SURFACE_Y = 20;
 const LATERAL_Y = 192;
 const WELL_X = 16;
 const BEND_RADIUS = 44;
@@ -67,17 +67,7 @@ export function HorizontalWellDrawing({
         );
         return (
           <>
-            <Line
-              x1={0}
-              x2={width}
-              y1={SURFACE_Y}
-              y2={SURFACE_Y}
-              stroke={colors.track}
-              strokeWidth={2}
-            />
-            <ChartLabel x={width} y={SURFACE_Y - 7} anchor="end">
-              Surface
-            </ChartLabel>
+            <SurfaceLine width={width} />
             <Path
               d={path}
               fill="none"

@@ -26,7 +26,7 @@ export function PresetNameForm({
   const { write, isWriting, hasFailed } = useRepositoryWrite();
   const error = findTextError(nameSchema, name.trim());
 
-  async function submit(): Promise<void> {
+  async function submitForm(): Promise<void> {
     setHasSubmitted(true);
     if (error === undefined) {
       const result = await write(repository => save(repository, name.trim()));
@@ -45,14 +45,14 @@ export function PresetNameForm({
         value={name}
         onChangeText={setName}
         error={hasSubmitted || name !== '' ? error : undefined}
-        onSubmit={submit}
+        onSubmit={submitForm}
       />
       {hasFailed && <SaveFailureNotice />}
       <ActionButton
         label="Save"
         icon="check"
         isBusy={isWriting}
-        onPress={submit}
+        onPress={submitForm}
       />
     </SheetBody>
   );

@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
-import { Circle, Line, Path } from 'react-native-svg';
-import { Chart, ChartLabel } from '../../../shared/components/Chart';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { ThemedText } from '../../../shared/components/ThemedText';
+import { SPACING } from '../../../shared/theme/metrics';
 import { useTheme } from '../../../shared/theme/theme';
 
 export type PressureRamp = {
@@ -11,10 +14,37 @@ export type PressureRamp = {
   changeText: string;
 };
 
-const HEIGHT = 112;
-const TOP_Y = 22;
-const BOTTOM_Y = 86;
-const MARKER_RADIUS = 5;
+const VIEW_WIDTH = 300;
+const HEIGHT = 68;
+const TOP_Y = 2;
+const BOTTOM_Y = HEIGHT - TOP_Y;
+
+/** Memoized, because the curve's shape does not depend on the depth. */
+const Curve = memo(function Curve({
+  line,
+  cleanY,
+}: {
+  line: string;
+  cleanY: number;
+}) {
+  const { colors } = useTheme();
+  return (
+    <Svg
+      width="100%"
+      height={HEIGHT}
+      viewBox={`0 0 ${VIEW_WIDTH} ${HEIGHT}`}
+      preserveAspectRatio="none"
+    >
+      <Path d={`${line}V${cleanY}Z`} fill={colors.accentTint} />
+      <Path
+        d={`M0 ${cleanY}H${VIEW_WIDTH}`}
+        stroke={colors.secondaryText}
+        strokeDasharray="4 3"
+      />
+      <Path d={line} fill="none" stroke={colors.accentFill} strokeWidth={3} />
+    </Svg>
+  );
+});
 
 /** Surface pressure against concentration, measured from clean fluid. */
 export function PressureRampChart({
@@ -23,62 +53,31 @@ export function PressureRampChart({
   concentrationText,
   changeText,
 }: PressureRamp): ReactElement {
-  const { colors } = useTheme();
   const [cleanY, endY] = isRise ? [BOTTOM_Y, TOP_Y] : [TOP_Y, BOTTOM_Y];
-  const changeLabel = `${isRise ? '+' : '−'}${changeText} at ${concentrationText}`;
-  const getLabelY = (y: number): number => (y === TOP_Y ? y - 10 : y + 21);
+  const positions = points.map(
+    ({ concentrationFraction, changeFraction }) =>
+      `${(concentrationFraction * VIEW_WIDTH).toFixed(1)} ${(cleanY + changeFraction * (endY - cleanY)).toFixed(1)}`,
+  );
   return (
-    <Chart
-      height={HEIGHT}
-      summary={`Surface pressure ${isRise ? 'rises' : 'drops'} by ${changeText} as sand ramps to ${concentrationText}`}
+    <View
+      accessible
+      role="img"
+      aria-label={`Surface pressure ${isRise ? 'rises' : 'drops'} by ${changeText} as sand ramps to ${concentrationText}`}
+      style={[styles.chart, isRise && styles.rising]}
     >
-      {width => {
-        const endX = width - MARKER_RADIUS;
-        const line = `M${points
-          .map(
-            ({ concentrationFraction, changeFraction }) =>
-              `${concentrationFraction * endX} ${cleanY + changeFraction * (endY - cleanY)}`,
-          )
-          .join('L')}`;
-        return (
-          <>
-            <Path d={`${line}V${cleanY}Z`} fill={colors.accentTint} />
-            <Line
-              x1={0}
-              x2={endX}
-              y1={cleanY}
-              y2={cleanY}
-              stroke={colors.secondaryText}
-              strokeDasharray="4 3"
-            />
-            <Path
-              d={line}
-              fill="none"
-              stroke={colors.accentFill}
-              strokeWidth={3}
-            />
-            <Circle
-              cx={endX}
-              cy={endY}
-              r={MARKER_RADIUS}
-              fill={colors.accentFill}
-            />
-            <ChartLabel x={0} y={getLabelY(cleanY)}>
-              Surface pressure on clean fluid
-            </ChartLabel>
-            <ChartLabel
-              x={width}
-              y={getLabelY(endY)}
-              anchor="end"
-              size={13}
-              color="text"
-              isBold
-            >
-              {changeLabel}
-            </ChartLabel>
-          </>
-        );
-      }}
-    </Chart>
+      <ThemedText variant="small" color="secondaryText">
+        Surface pressure on clean fluid
+      </ThemedText>
+      <Curve line={`M${positions.join('L')}`} cleanY={cleanY} />
+      <ThemedText variant="label" style={styles.change}>
+        {`${isRise ? '+' : '−'}${changeText} at ${concentrationText}`}
+      </ThemedText>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  chart: { gap: SPACING.xs },
+  rising: { flexDirection: 'column-reverse' },
+  change: { textAlign: 'right' },
+});

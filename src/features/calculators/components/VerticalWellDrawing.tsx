@@ -3,10 +3,10 @@ import { Line, Path, Rect } from 'react-native-svg';
 import { Chart, ChartLabel } from '../../../shared/components/Chart';
 import { useTheme } from '../../../shared/theme/theme';
 import { DepthCallout } from './DepthCallout';
+import { SURFACE_Y, SurfaceLine } from './SurfaceLine';
 import type { Wellbore } from './Wellbore';
 
 const HEIGHT = 250;
-const SURFACE_Y = 20;
 const BOTTOM_Y = 214;
 const HALF_BORE = 18;
 const MIN_FILL_HEIGHT = 3;
@@ -38,17 +38,7 @@ export function VerticalWellDrawing({
         const right = center + HALF_BORE;
         return (
           <>
-            <Line
-              x1={0}
-              x2={width}
-              y1={SURFACE_Y}
-              y2={SURFACE_Y}
-              stroke={colors.track}
-              strokeWidth={2}
-            />
-            <ChartLabel x={width} y={SURFACE_Y - 7} anchor="end">
-              Surface
-            </ChartLabel>
+            <SurfaceLine width={width} />
             <Rect
               x={left}
               y={SURFACE_Y}
@@ -88,7 +78,7 @@ export function VerticalWellDrawing({
             <DepthCallout
               x={0}
               y={tagY > SURFACE_Y + 44 ? tagY - 7 : tagY + 36}
-              label="Expected tag"
+              label="Estimated tag"
               value={tagText}
             />
             <Path

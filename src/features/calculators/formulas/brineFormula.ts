@@ -69,6 +69,7 @@ export function describeBrineFormula(
     assumptions: [
       'Densities and solubility limits are for about 68 °F (20 °C). Colder brine holds less salt.',
       'Target, start and purity are in percent by weight. Impurities count as water.',
+      'A starting brine’s SG is its density in ppg ÷ 8.33.',
       'Sacks are rounded up.',
     ],
   };

@@ -120,7 +120,7 @@ export function summarizeAcidBrine(
       extraSaltStatus === 'overSolubility'
         ? {
             title: 'Over the solubility limit',
-            message: `The extra salt takes the brine past ${describeSolubilityLimit(salt, format)}, the most that ${getSaltLabel(salt)} dissolves to.`,
+            message: `The extra salt takes the brine past ${describeSolubilityLimit(salt, format)}, the limit for ${getSaltLabel(salt)}.`,
           }
         : undefined,
   };

@@ -57,7 +57,8 @@ export function describeSolubilityLimit(
 ): string {
   const { maxWeightPercent, maxSg } = SALT_PROPERTIES[salt];
   const maxDensityPpg = convertUnit(maxSg, 'sg', 'ppg');
-  return `${maxWeightPercent} wt% (${format.formatWithUnit(maxDensityPpg, fluidDensity)})`;
+  const density = `${format.formatValue(maxDensityPpg, fluidDensity)}\u00a0${format.getSymbol(fluidDensity)}`;
+  return `${maxWeightPercent}\u00a0wt% (${density})`;
 }
 
 export function summarizeBrine(
@@ -66,7 +67,7 @@ export function summarizeBrine(
 ): Summary {
   const { salt, brine } = results;
   const { temperature } = QUANTITIES;
-  const temperatureText = `${format.formatValue(TABLE_TEMPERATURE_F, temperature, 0)} ${format.getSymbol(temperature)}`;
+  const temperatureText = `${format.formatValue(TABLE_TEMPERATURE_F, temperature, 0)}\u00a0${format.getSymbol(temperature)}`;
   return {
     main: createMainFigure(results, format),
     details: [

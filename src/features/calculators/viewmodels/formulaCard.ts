@@ -38,7 +38,7 @@ export function createFormulaCard(
   const { steps, assumptions } = getFormula(formatTerm);
   const conversions = listConversions(report);
   const conversionStep = {
-    equation: 'Your inputs in oilfield units',
+    equation: 'Your inputs in the formula’s units',
     substitution: conversions.join('\n'),
   };
   const localizeNumbers = (text: string): string =>

@@ -33,11 +33,14 @@ import {
 type Props = { profile: PumpProfile };
 
 type MarkerProps = Props & {
-  locate: (point: LimitPoint) => { x: number; y: number };
+  getCoordinates: (point: LimitPoint) => { x: number; y: number };
 };
 
 /** The only part of the chart that follows engine speed and pressure. */
-function LimitMarkers({ profile, locate }: MarkerProps): ReactElement | null {
+function LimitMarkers({
+  profile,
+  getCoordinates,
+}: MarkerProps): ReactElement | null {
   const { colors } = useTheme();
   const point = useSelector(
     state => selectOperatingPoint(state, profile),
@@ -54,7 +57,7 @@ function LimitMarkers({ profile, locate }: MarkerProps): ReactElement | null {
     return null;
   }
   const rateBpm = calculatePumpRate(point);
-  const limit = locate({ rateBpm, limitPsi });
+  const limit = getCoordinates({ rateBpm, limitPsi });
   return (
     <>
       <Circle
@@ -67,7 +70,7 @@ function LimitMarkers({ profile, locate }: MarkerProps): ReactElement | null {
       />
       {pressurePsi !== null && (
         <OperatingPointMarker
-          {...locate({ rateBpm, limitPsi: pressurePsi })}
+          {...getCoordinates({ rateBpm, limitPsi: pressurePsi })}
           fill={isOverLimit ? colors.dangerFill : colors.sand}
         />
       )}
@@ -126,7 +129,10 @@ export const LimitChartPanel = memo(function LimitChartPanel({
             ),
             maxY: toDisplayPressure(profile.ironRatingPsi),
           });
-          const locate: MarkerProps['locate'] = ({ rateBpm, limitPsi }) => ({
+          const getCoordinates: MarkerProps['getCoordinates'] = ({
+            rateBpm,
+            limitPsi,
+          }) => ({
             x: plot.getX(toDisplayRate(rateBpm)),
             y: Math.max(plot.getY(toDisplayPressure(limitPsi)), plot.top - 8),
           });
@@ -135,7 +141,7 @@ export const LimitChartPanel = memo(function LimitChartPanel({
               {series.map(({ gearNumber, points }) => (
                 <Path
                   key={gearNumber}
-                  d={createAreaPath(points.map(locate), plot.base)}
+                  d={createAreaPath(points.map(getCoordinates), plot.base)}
                   fill={colors.accentFill}
                   fillOpacity={gearNumber === selectedGear ? 0.3 : 0.06}
                 />
@@ -147,11 +153,11 @@ export const LimitChartPanel = memo(function LimitChartPanel({
               />
               {series.map(({ gearNumber, points, topSpeed }) => {
                 const isSelected = gearNumber === selectedGear;
-                const end = locate(topSpeed);
+                const end = getCoordinates(topSpeed);
                 return (
                   <Fragment key={gearNumber}>
                     <Path
-                      d={createLinePath(points.map(locate))}
+                      d={createLinePath(points.map(getCoordinates))}
                       fill="none"
                       stroke={
                         isSelected ? colors.accentText : colors.secondaryText
@@ -170,7 +176,7 @@ export const LimitChartPanel = memo(function LimitChartPanel({
                   </Fragment>
                 );
               })}
-              <LimitMarkers profile={profile} locate={locate} />
+              <LimitMarkers profile={profile} getCoordinates={getCoordinates} />
             </>
           );
         }}

@@ -54,7 +54,7 @@ export function ProfileEditor({
           {loweredGearNumbers.length > 0 && (
             <Notice
               tone="warning"
-              message={`Limit lowered to suit your changes in ${loweredGearNumbers.length === 1 ? 'gear' : 'gears'} ${loweredGearNumbers.join(', ')}.`}
+              message={`Your changes lowered the limit in ${loweredGearNumbers.length === 1 ? 'gear' : 'gears'} ${loweredGearNumbers.join(', ')}.`}
             />
           )}
           <SaveFooter

@@ -29,11 +29,14 @@ import {
 type Props = { profile: PumpProfile };
 
 type MarkerProps = Props & {
-  locate: (point: RatePoint) => { x: number; y: number };
+  getCoordinates: (point: RatePoint) => { x: number; y: number };
 };
 
 /** The only part of the chart that follows engine speed. */
-function RateMarker({ profile, locate }: MarkerProps): ReactElement | null {
+function RateMarker({
+  profile,
+  getCoordinates,
+}: MarkerProps): ReactElement | null {
   const { colors } = useTheme();
   const point = useSelector(
     state => selectOperatingPoint(state, profile),
@@ -42,7 +45,7 @@ function RateMarker({ profile, locate }: MarkerProps): ReactElement | null {
   return (
     point && (
       <OperatingPointMarker
-        {...locate({
+        {...getCoordinates({
           engineRpm: point.engineRpm,
           rateBpm: calculatePumpRate(point),
         })}
@@ -81,17 +84,20 @@ export const RateChartPanel = memo(function RateChartPanel({ profile }: Props) {
               Math.max(...series.map(({ maximum }) => maximum.rateBpm)),
             ),
           });
-          const locate: MarkerProps['locate'] = ({ engineRpm, rateBpm }) => ({
+          const getCoordinates: MarkerProps['getCoordinates'] = ({
+            engineRpm,
+            rateBpm,
+          }) => ({
             x: plot.getX(engineRpm),
             y: plot.getY(toDisplayRate(rateBpm)),
           });
           const connect = (from: RatePoint, to: RatePoint) => {
-            const [start, end] = [locate(from), locate(to)];
+            const [start, end] = [getCoordinates(from), getCoordinates(to)];
             return { x1: start.x, y1: start.y, x2: end.x, y2: end.y };
           };
           const lockupX = plot.getX(lockupRpm);
           const labelYs = spreadLabels(
-            series.map(({ maximum }) => locate(maximum).y + 4),
+            series.map(({ maximum }) => getCoordinates(maximum).y + 4),
           );
           return (
             <>
@@ -144,7 +150,7 @@ export const RateChartPanel = memo(function RateChartPanel({ profile }: Props) {
                   </Fragment>
                 );
               })}
-              <RateMarker profile={profile} locate={locate} />
+              <RateMarker profile={profile} getCoordinates={getCoordinates} />
             </>
           );
         }}

@@ -107,7 +107,12 @@ function hasEveryNumber(profile: PumpProfile): boolean {
 
 /** Lowers each gear limit that the edits since `baseline` have left too high. */
 export function applyGearLimitRule(form: ProfileForm): ProfileForm {
-  const editedProfile = readProfile(form);
+  // A field that is being retyped counts as unchanged, so the limits hold still.
+  const typedProfile = readProfile(form);
+  const numbers = mapFields(PROFILE_FIELDS, (_definition, name) =>
+    Number.isNaN(typedProfile[name]) ? form.baseline[name] : typedProfile[name],
+  );
+  const editedProfile = { ...typedProfile, ...numbers } as PumpProfile;
   if (!hasEveryNumber(editedProfile)) {
     return form;
   }

@@ -54,7 +54,7 @@ export function useProfileEditorViewModel(
     createProfileForm(initialProfile, unitSystem),
   );
   const [editedForm, editForm] = useState(initialForm);
-  const leave = useDiscardGuard(editedForm !== initialForm);
+  const leaveScreen = useDiscardGuard(editedForm !== initialForm);
 
   // Lowered limits are derived, not stored in the form. Otherwise a typo, or the
   // "2" on the way to "2250" HHP, would lower every limit for good.
@@ -135,7 +135,7 @@ export function useProfileEditorViewModel(
       );
       if (result.status === 'done') {
         showToast({ message: `Saved “${profile.name}”` });
-        leave();
+        leaveScreen();
       }
     },
     async deleteProfile() {
@@ -158,7 +158,7 @@ export function useProfileEditorViewModel(
         store.dispatch(setProfile(DEFAULT_PUMP_PROFILE));
       }
       showToast({ message: `Deleted “${initialProfile.name}”` });
-      leave();
+      leaveScreen();
     },
   };
 }
