@@ -77,9 +77,10 @@ export function calculateRequiredSpeed({
   outputLbPerRev,
   augerCount,
 }: AugerSetup & { targetPpa: number }): AugerSpeed {
-  const demand = calculateSandDemand({ targetPpa, rate });
-  const rpmPerAuger = demand.sandRateLbPerMin / (outputLbPerRev * augerCount);
-  return { ...demand, rpmPerAuger };
+  const { concentrationPpa, cleanRateBpm, sandRateLbPerMin } =
+    calculateSandDemand({ targetPpa, rate });
+  const rpmPerAuger = sandRateLbPerMin / (outputLbPerRev * augerCount);
+  return { concentrationPpa, cleanRateBpm, sandRateLbPerMin, rpmPerAuger };
 }
 
 /**
@@ -157,11 +158,18 @@ export function calculateRpmCorrection({
 export function listAugerRampRows({
   targetPpa,
   stepPpa,
-  ...setup
+  rate,
+  outputLbPerRev,
+  augerCount,
 }: AugerSetup & { targetPpa: number; stepPpa: number }): AugerSpeed[] {
   return listRampConcentrations(targetPpa, stepPpa)
     .filter(concentrationPpa => concentrationPpa > 0)
     .map(concentrationPpa =>
-      calculateRequiredSpeed({ ...setup, targetPpa: concentrationPpa }),
+      calculateRequiredSpeed({
+        targetPpa: concentrationPpa,
+        rate,
+        outputLbPerRev,
+        augerCount,
+      }),
     );
 }
