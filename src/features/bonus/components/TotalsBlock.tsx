@@ -64,13 +64,13 @@ export function TotalsBlock({ totals }: { totals: Totals }): ReactElement {
             {numberFormat.formatFixed(totals.stageCount, 0)}
           </ThemedText>
         </View>
-        <View style={styles.part}>
+        <View style={styles.bonus}>
           <LegendItem label="Bonus" color="accentFill" />
           <ThemedText variant="smallFigure" shrinksToFit>
             {money.createShortFigure('Bonus', totals.bonusMinor).text}
           </ThemedText>
         </View>
-        <View style={styles.part}>
+        <View style={styles.dayPay}>
           <LegendItem label="Day pay" color="secondSeries" />
           <ThemedText variant="smallFigure" shrinksToFit>
             {money.createShortFigure('Day pay', totals.dayPayMinor).text}
@@ -86,6 +86,7 @@ const styles = StyleSheet.create({
   totalRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   total: { flex: 1, textAlign: 'right' },
   parts: { flexDirection: 'row', gap: SPACING.sm },
-  stages: { flex: 2 },
-  part: { flex: 5 },
+  stages: { minWidth: '20%' },
+  bonus: { flexGrow: 1, flexShrink: 1 },
+  dayPay: { flexShrink: 1, alignItems: 'flex-end' },
 });

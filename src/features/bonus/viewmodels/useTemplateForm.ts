@@ -6,7 +6,7 @@ import type { FieldDefinition } from '../../../domain/fields/FieldDefinition';
 import type { NumericEntry } from '../../../domain/fields/numericEntry';
 import { isEntryEmpty } from '../../../domain/fields/numericEntry';
 import { findTextError } from '../../../shared/fields/findTextError';
-import { NO_VALUE } from '../../../shared/formatting/Figure';
+import { formatFigure, NO_VALUE } from '../../../shared/formatting/Figure';
 import type { MoneyFormat } from '../../../shared/formatting/moneyFormat';
 import { createMoneyFormat } from '../../../shared/formatting/moneyFormat';
 import { useNumberFormat } from '../../../shared/formatting/useNumberFormat';
@@ -59,7 +59,7 @@ function listRunningTotals(
       totalMinor === null || amountMinor === null
         ? null
         : totalMinor + amountMinor;
-    totals.push(totalMinor === null ? NO_VALUE : money.formatShort(totalMinor));
+    totals.push(formatFigure(money.createShortFigure('Total', totalMinor)));
   }
   return totals;
 }
