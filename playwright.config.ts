@@ -28,7 +28,9 @@ export default defineConfig({
     },
   ],
   webServer: {
-    command: `npm run dev -- --host 127.0.0.1 --port ${port} --strictPort`,
+    command: `npm run dev -- --mode test --host 127.0.0.1 --port ${port} --strictPort`,
     port,
+    // Lets Vite release its lock.
+    gracefulShutdown: { signal: 'SIGTERM', timeout: 5000 },
   },
 });

@@ -15,7 +15,8 @@ const extensions = [
 
 export default defineConfig(({ mode }) => ({
   root: fileURLToPath(new URL('.', import.meta.url)),
-  cacheDir: '../node_modules/.vite',
+  // Vite allows one server per cache, and the browser tests start their own.
+  cacheDir: `../node_modules/.vite/${mode}`,
   plugins: [react()],
   define: {
     __DEV__: JSON.stringify(mode !== 'production'),
