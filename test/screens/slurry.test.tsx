@@ -61,3 +61,11 @@ it('lists every step of a long ramp on request', async () => {
 
   expect(listRampConcentrations()).toHaveLength(21);
 });
+
+it('shortens a long ramp again on the next edit', async () => {
+  fillFields({ Concentration: '10' });
+  await pressButtons('Show all 21 steps');
+  fillFields({ TVD: '9000' });
+
+  expect(listRampConcentrations()).toHaveLength(13);
+});

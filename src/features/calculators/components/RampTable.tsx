@@ -16,14 +16,13 @@ const COLLAPSED_ROW_COUNT = 13;
 
 /**
  * A ramp can have 120 steps, all of which change on a keystroke. A long one
- * starts with the steps nearest its target.
+ * shows the steps nearest its target, and all of them only until the next edit.
  */
-export function RampTable({
-  columns,
-  stepCount,
-  listCells,
-}: Ramp): ReactElement {
-  const [isExpanded, setIsExpanded] = useState(false);
+export function RampTable({ ramp }: { ramp: Ramp }): ReactElement {
+  const { columns, stepCount, listCells } = ramp;
+  // Every edit makes a new ramp, which is then no longer the expanded one.
+  const [expandedRamp, setExpandedRamp] = useState<Ramp | null>(null);
+  const isExpanded = ramp === expandedRamp;
   const startIndex = isExpanded
     ? 0
     : Math.max(stepCount - COLLAPSED_ROW_COUNT, 0);
@@ -41,7 +40,7 @@ export function RampTable({
           }
           icon={isExpanded ? 'chevron-up' : 'chevron-down'}
           isAtPanelEnd
-          onPress={() => setIsExpanded(!isExpanded)}
+          onPress={() => setExpandedRamp(isExpanded ? null : ramp)}
         />
       )}
     </>

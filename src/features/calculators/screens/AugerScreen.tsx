@@ -84,7 +84,7 @@ export function AugerScreen(): ReactElement {
           <ThemedText variant="caption" color="secondaryText">
             {`With the ${rateBasis} rate held constant.`}
           </ThemedText>
-          <RampTable {...rampTable} />
+          <RampTable ramp={rampTable} />
         </Panel>
       )}
     </CalculatorLayout>

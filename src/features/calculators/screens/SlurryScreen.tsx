@@ -40,7 +40,7 @@ export function SlurryScreen(): ReactElement {
             {viewModel.scopeNote}
           </ThemedText>
           {rampChart && <PressureRampChart {...rampChart} />}
-          <RampTable {...rampTable} />
+          <RampTable ramp={rampTable} />
         </Panel>
       )}
     </CalculatorLayout>
